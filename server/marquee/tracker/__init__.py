@@ -1,0 +1,1 @@
+"""The Readiness Tracker: tasks, seeding and the weekly digest."""

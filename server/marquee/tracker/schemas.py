@@ -1,0 +1,88 @@
+"""Request and response schemas of tasks, devices and the digest."""
+
+from datetime import date, datetime
+from typing import Annotated, Self
+from uuid import UUID, uuid4
+
+from pydantic import AwareDatetime, Field, StringConstraints, model_validator
+
+from marquee.catalog.task_templates import RelatedSection
+from marquee.core.schemas import ApiModel, RequestModel
+from marquee.models.tracker import Stage, TaskStatus
+
+TaskTitle = Annotated[str, StringConstraints(min_length=1, max_length=120)]
+TaskNotes = Annotated[str, StringConstraints(max_length=2000)]
+
+
+class TaskSummary(ApiModel):
+    """What a program leader may see of a task."""
+
+    id: UUID
+    stage: Stage
+    title: str
+    due_date: date | None
+    status: TaskStatus
+    done_at: datetime | None
+
+
+class TaskResponse(TaskSummary):
+    profile_id: UUID
+    template_code: str | None
+    application_id: UUID | None
+    changed_at: datetime | None
+    notes: str
+    guidance: str | None
+    section: RelatedSection | None
+    link_label: str | None
+    link_url: str | None
+
+
+class TaskList(ApiModel):
+    """Every active task, by due date, then stage, then template order.
+
+    The list is bounded by the custom task limit and is cached whole for offline use, so
+    `next_cursor` is always null.
+    """
+
+    items: list[TaskResponse]
+    next_cursor: None
+    can_edit: bool
+
+
+class NewTask(RequestModel):
+    id: UUID = Field(default_factory=uuid4)
+    profile_id: UUID | None = None
+    title: TaskTitle
+    stage: Stage = Stage.PREPARE
+    due_date: date | None = None
+    notes: TaskNotes = ""
+
+
+class TaskUpdate(RequestModel):
+    """Omitted fields keep their value. A null `due_date` clears it."""
+
+    status: TaskStatus | None = None
+    changed_at: AwareDatetime | None = None
+    due_date: date | None = None
+    notes: TaskNotes | None = None
+    title: TaskTitle | None = None
+    stage: Stage | None = None
+
+    @model_validator(mode="after")
+    def require_status_with_changed_at(self) -> Self:
+        if self.changed_at and not self.status:
+            raise ValueError("changedAt requires status")
+        return self
+
+
+class DeviceRegistration(RequestModel):
+    token: Annotated[str, StringConstraints(min_length=1, max_length=500)]
+
+
+class DigestResponse(ApiModel):
+    title: str
+    body: str
+
+
+class DigestClaim(ApiModel):
+    digest: DigestResponse | None
