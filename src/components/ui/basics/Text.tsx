@@ -1,0 +1,26 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { colors, typography, type ColorName, type TextVariant } from '@/theme';
+
+export const MAX_FONT_SCALE = 1.6;
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        typography[variant],
+        // Android's extra font padding pushes Poppins off center in buttons and chips.
+        { color: colors[color], textAlign: align, includeFontPadding: false },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,103 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+} from 'react';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
+import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { getErrorMessage } from '@/api/errors';
+import { durations, spacing } from '@/theme';
+import { playSuccessHaptic } from '@/utils/haptics';
+
+import { Icon } from '../basics/Icon';
+import { Text } from '../basics/Text';
+import { TONE_ICONS } from '../states/Banner';
+
+const DISPLAY_DURATIONS_MS = { success: 3000, info: 4000, danger: 6000 };
+
+interface Toast {
+  tone: keyof typeof DISPLAY_DURATIONS_MS;
+  message: string;
+}
+
+interface ToastControls {
+  showSuccess: (message: string) => void;
+  showInfo: (message: string) => void;
+  /** Takes the text to show, or an error to describe with `getErrorMessage`. */
+  showError: (messageOrError: unknown) => void;
+}
+
+const ToastContext = createContext<ToastControls | null>(null);
+
+export function useToast(): ToastControls {
+  const controls = useContext(ToastContext);
+  if (!controls) throw new Error('useToast requires a ToastProvider ancestor');
+  return controls;
+}
+
+/** Shows one toast at a time; a new one replaces the current one. */
+export function ToastProvider({ children }: PropsWithChildren) {
+  const [toast, setToast] = useState<Toast | null>(null);
+
+  const controls = useMemo<ToastControls>(
+    () => ({
+      showSuccess: (message) => {
+        playSuccessHaptic();
+        setToast({ tone: 'success', message });
+      },
+      showInfo: (message) => setToast({ tone: 'info', message }),
+      showError: (error) =>
+        setToast({
+          tone: 'danger',
+          message: typeof error === 'string' ? error : getErrorMessage(error),
+        }),
+    }),
+    [],
+  );
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => setToast(null), DISPLAY_DURATIONS_MS[toast.tone]);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={controls}>
+      {children}
+      {toast && <ToastView key={toast.message} toast={toast} onDismiss={() => setToast(null)} />}
+    </ToastContext>
+  );
+}
+
+function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <Animated.View
+      entering={FadeInUp.duration(durations.fade)}
+      exiting={FadeOutUp.duration(durations.fade)}
+      style={{
+        position: 'absolute',
+        top: insets.top + 8,
+        left: spacing.gutter,
+        right: spacing.gutter,
+      }}
+    >
+      <Pressable
+        role="alert"
+        onPress={onDismiss}
+        className="min-h-[52px] flex-row items-center gap-3 rounded-poster border border-inputOutline/50 bg-surface px-4 py-3"
+      >
+        <Icon name={TONE_ICONS[toast.tone]} size={22} color={toast.tone} />
+        <View className="flex-1">
+          <Text variant="bodyMedium">{toast.message}</Text>
+        </View>
+      </Pressable>
+    </Animated.View>
+  );
+}

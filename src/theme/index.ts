@@ -1,0 +1,4 @@
+export { fontAssets } from './fontAssets';
+export { navigationTheme, tabBarOptions } from './navigationTheme';
+export { paperTheme } from './paperTheme';
+export * from './tokens';
