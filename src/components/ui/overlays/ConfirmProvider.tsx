@@ -1,6 +1,8 @@
-import { createContext, useCallback, useContext, useState, type PropsWithChildren } from 'react';
+import { createContext, useCallback, useState, type PropsWithChildren } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+
+import { useRequiredContext } from '@/utils/useRequiredContext';
 
 import { Button } from '../basics/Button';
 import { Text } from '../basics/Text';
@@ -31,9 +33,7 @@ const ConfirmContext = createContext<Confirm | null>(null);
 
 /** Returns a function that opens a dialog and resolves to whether the user confirmed. */
 export function useConfirm(): Confirm {
-  const confirm = useContext(ConfirmContext);
-  if (!confirm) throw new Error('useConfirm requires a ConfirmProvider ancestor');
-  return confirm;
+  return useRequiredContext(ConfirmContext, 'ConfirmProvider');
 }
 
 export function ConfirmProvider({ children }: PropsWithChildren) {

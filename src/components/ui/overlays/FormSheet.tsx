@@ -1,10 +1,8 @@
 import type { FormikContextType } from 'formik';
 
-import { getErrorMessage } from '@/api/errors';
-
 import { Button } from '../basics/Button';
 import { Form } from '../fields/Form';
-import { Banner } from '../states/Banner';
+import { ErrorBanner } from '../states/Banner';
 import { DISCARD_CHANGES_PROMPT, useConfirm } from './ConfirmProvider';
 import { Sheet, type SheetProps } from './Sheet';
 
@@ -41,7 +39,7 @@ export function FormSheet<Values>({
       canSwipeToClose={!form.dirty}
       footer={
         <>
-          {error ? <Banner tone="danger" message={getErrorMessage(error)} /> : null}
+          <ErrorBanner error={error} />
           <Button
             label={submitLabel}
             variant={isDestructive ? 'danger' : 'primary'}

@@ -1,11 +1,4 @@
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useMemo,
-  useState,
-  type PropsWithChildren,
-} from 'react';
+import { createContext, useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorMessage } from '@/api/errors';
 import { durations, spacing } from '@/theme';
 import { playSuccessHaptic } from '@/utils/haptics';
+import { useRequiredContext } from '@/utils/useRequiredContext';
 
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
@@ -35,9 +29,7 @@ interface ToastControls {
 const ToastContext = createContext<ToastControls | null>(null);
 
 export function useToast(): ToastControls {
-  const controls = useContext(ToastContext);
-  if (!controls) throw new Error('useToast requires a ToastProvider ancestor');
-  return controls;
+  return useRequiredContext(ToastContext, 'ToastProvider');
 }
 
 /** Shows one toast at a time; a new one replaces the current one. */

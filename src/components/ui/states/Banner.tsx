@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { getErrorMessage } from '@/api/errors';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { tones, type Tone } from '@/theme';
 
@@ -58,4 +59,10 @@ export function OfflineBanner({
 }: Partial<Pick<BannerProps, 'message' | 'className'>>) {
   if (useIsOnline()) return null;
   return <Banner icon="cloud-offline" tone="warning" message={message} className={className} />;
+}
+
+/** Describes `error` in the user's words; renders nothing without one. */
+export function ErrorBanner({ error, className }: { error: unknown; className?: string }) {
+  if (!error) return null;
+  return <Banner tone="danger" message={getErrorMessage(error)} className={className} />;
 }
