@@ -1,0 +1,64 @@
+"""Turns every failure into the one error format, {code, message, fields?}."""
+
+from datetime import timedelta
+
+import structlog
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from sqlalchemy.exc import OperationalError
+from starlette.exceptions import HTTPException
+
+from marquee.core.errors import AppError, InvalidInputError, NotFoundError, ServiceUnavailableError
+from marquee.core.schemas import ApiModel
+
+logger = structlog.get_logger()
+
+
+class ErrorResponse(ApiModel):
+    code: str
+    message: str
+    fields: dict[str, str] | None = None
+
+
+def build_error_response(error: AppError) -> JSONResponse:
+    body = ErrorResponse(code=error.code, message=error.detail, fields=error.fields)
+    return JSONResponse(body.model_dump(exclude_none=True), error.status_code, error.headers)
+
+
+def convert_validation_error(error: RequestValidationError) -> InvalidInputError:
+    # The first element of `loc` is the input's source: body, query or path.
+    problems = {".".join(map(str, item["loc"][1:])): item for item in error.errors()}
+    converted = InvalidInputError(
+        "; ".join(f"{path or 'body'}: {item['msg']}" for path, item in problems.items())
+    )
+    converted.fields = {path: item["type"] for path, item in problems.items()}
+    return converted
+
+
+def install_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(AppError)
+    async def handle_app_error(_: Request, error: AppError) -> JSONResponse:
+        return build_error_response(error)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
+        return build_error_response(convert_validation_error(error))
+
+    @app.exception_handler(HTTPException)
+    async def handle_framework_error(_: Request, error: HTTPException) -> JSONResponse:
+        code = NotFoundError.code if error.status_code == 404 else InvalidInputError.code
+        return JSONResponse(
+            {"code": code, "message": error.detail}, error.status_code, error.headers
+        )
+
+    @app.exception_handler(OperationalError)
+    async def handle_database_outage(_: Request, error: OperationalError) -> JSONResponse:
+        logger.error("database_unavailable", exc_info=error)
+        return build_error_response(
+            ServiceUnavailableError("Database is unavailable", retry_after=timedelta(seconds=2))
+        )
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_: Request, error: Exception) -> JSONResponse:
+        return build_error_response(AppError(f"Unexpected {type(error).__name__}"))

@@ -1,0 +1,60 @@
+"""The Celery application, and the two ways to run a job: after a commit or on a schedule."""
+
+from collections.abc import Callable
+from datetime import timedelta
+from functools import partial
+from typing import Any
+
+import structlog
+from celery import Celery, Task
+from celery.schedules import crontab
+from sqlalchemy.orm import Session
+
+from marquee.core.database import open_transaction, run_after_commit
+from marquee.core.settings import Settings
+
+DEFAULT_QUEUE = "default"
+# Transcodes and exports take minutes, so a deployment can keep them away from sign-in emails.
+FILES_QUEUE = "files"
+
+logger = structlog.get_logger()
+celery_app = Celery("marquee")
+celery_app.conf.update(
+    task_default_queue=DEFAULT_QUEUE,
+    task_acks_late=True,
+    task_ignore_result=True,
+    task_publish_retry=False,
+    worker_prefetch_multiplier=1,
+    broker_connection_retry_on_startup=True,
+    broker_connection_max_retries=None,
+    beat_schedule={},
+)
+
+
+def configure_broker(settings: Settings) -> None:
+    celery_app.conf.broker_url = settings.celery_broker_url
+
+
+def schedule_job(job: "Task[Any, Any]", schedule: timedelta | crontab) -> None:
+    celery_app.conf.beat_schedule[job.name] = {"task": job.name, "schedule": schedule}
+
+
+def publish_job(job: "Task[Any, Any]", arguments: tuple[str, ...]) -> None:
+    """The caller's write is already committed, so no broker failure may fail its request."""
+    try:
+        job.apply_async(arguments)
+    except Exception:
+        logger.exception("job_publish_failed", job=job.name)
+
+
+def enqueue_after_commit(session: Session, job: "Task[Any, Any]", *arguments: str) -> None:
+    """The job must be idempotent, and a scheduled sweep must cover a lost message."""
+    run_after_commit(session, partial(publish_job, job, arguments))
+
+
+def run_in_batches(process_batch: Callable[[Session], int]) -> None:
+    """Calls process_batch, each time in a new transaction, until it reports zero rows."""
+    while True:
+        with open_transaction() as session:
+            if process_batch(session) == 0:
+                return
