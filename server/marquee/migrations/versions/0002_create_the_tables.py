@@ -745,6 +745,8 @@ def upgrade() -> None:
             ),
             nullable=True,
         ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["profile_id"],
@@ -755,9 +757,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media_items")),
     )
     op.create_index(
-        op.f("ix_media_items_created_at"),
+        op.f("ix_media_items_next_attempt_at"),
         "media_items",
-        ["created_at"],
+        ["next_attempt_at"],
         unique=False,
         postgresql_where=sa.text("status = 'uploading'"),
     )
