@@ -391,6 +391,22 @@ def upgrade() -> None:
         op.f("ix_reports_subject_user_id"), "reports", ["subject_user_id"], unique=False
     )
     op.create_table(
+        "saved_searches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("recruiter_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("filters", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_viewed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["recruiter_id"],
+            ["users.id"],
+            name=op.f("fk_saved_searches_recruiter_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", "recruiter_id", name=op.f("pk_saved_searches")),
+    )
+    op.create_table(
         "student_profiles",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=True),
@@ -459,6 +475,100 @@ def upgrade() -> None:
         ["purge_at"],
         unique=False,
         postgresql_where=sa.text("purge_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_student_profiles_search_discipline_gpa",
+        "student_profiles",
+        ["discipline", sa.literal_column("coalesce(normalized_gpa, '-1'::numeric)"), "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active' AND visibility = 'recruiters'"),
+        postgresql_include=[
+            "track",
+            "discipline",
+            "position_or_focus",
+            "team_category",
+            "grad_year",
+            "normalized_gpa",
+            "state",
+            "has_video",
+            "birth_date",
+        ],
+    )
+    op.create_index(
+        "ix_student_profiles_search_discipline_updated",
+        "student_profiles",
+        ["discipline", "updated_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active' AND visibility = 'recruiters'"),
+        postgresql_include=[
+            "track",
+            "discipline",
+            "position_or_focus",
+            "team_category",
+            "grad_year",
+            "normalized_gpa",
+            "state",
+            "has_video",
+            "birth_date",
+        ],
+    )
+    op.create_index(
+        "ix_student_profiles_search_gpa",
+        "student_profiles",
+        [sa.literal_column("coalesce(normalized_gpa, '-1'::numeric)"), "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active' AND visibility = 'recruiters'"),
+        postgresql_include=[
+            "track",
+            "discipline",
+            "position_or_focus",
+            "team_category",
+            "grad_year",
+            "normalized_gpa",
+            "state",
+            "has_video",
+            "birth_date",
+        ],
+    )
+    op.create_index(
+        "ix_student_profiles_search_grad_year",
+        "student_profiles",
+        ["grad_year", "discipline", "normalized_gpa"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active' AND visibility = 'recruiters'"),
+    )
+    op.create_index(
+        "ix_student_profiles_search_position",
+        "student_profiles",
+        ["position_or_focus"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_where=sa.text("status = 'active' AND visibility = 'recruiters'"),
+    )
+    op.create_index(
+        "ix_student_profiles_search_state",
+        "student_profiles",
+        ["state", "discipline", "grad_year", "normalized_gpa"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active' AND visibility = 'recruiters'"),
+    )
+    op.create_index(
+        "ix_student_profiles_search_updated",
+        "student_profiles",
+        ["updated_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active' AND visibility = 'recruiters'"),
+        postgresql_include=[
+            "track",
+            "discipline",
+            "position_or_focus",
+            "team_category",
+            "grad_year",
+            "normalized_gpa",
+            "state",
+            "has_video",
+            "birth_date",
+        ],
     )
     op.create_table(
         "applications",
@@ -962,6 +1072,20 @@ def upgrade() -> None:
         sa.Column("profile_id", sa.Uuid(), nullable=False),
         sa.Column("followed", sa.Boolean(), nullable=False),
         sa.Column("note", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "watching",
+                "evaluating",
+                "contacted",
+                "offered",
+                "archived",
+                name="prospectstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("last_viewed_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -980,6 +1104,12 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_saved_profiles_profile_id"), "saved_profiles", ["profile_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_saved_profiles_recruiter_id_created_at_profile_id"),
+        "saved_profiles",
+        ["recruiter_id", "created_at", "profile_id"],
+        unique=False,
     )
     op.create_table(
         "schedule_events",
