@@ -8,19 +8,27 @@ import { durations, spacing } from '@/theme';
 import { playSuccessHaptic } from '@/utils/haptics';
 import { useRequiredContext } from '@/utils/useRequiredContext';
 
+import { Button } from '../basics/Button';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { TONE_ICONS } from '../states/Banner';
 
 const DISPLAY_DURATIONS_MS = { success: 3000, info: 4000, danger: 6000 };
+const ACTION_DISPLAY_DURATION_MS = 5000;
+
+interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
 
 interface Toast {
   tone: keyof typeof DISPLAY_DURATIONS_MS;
   message: string;
+  action?: ToastAction;
 }
 
 interface ToastControls {
-  showSuccess: (message: string) => void;
+  showSuccess: (message: string, action?: ToastAction) => void;
   showInfo: (message: string) => void;
   /** Takes the text to show, or an error to describe with `getErrorMessage`. */
   showError: (messageOrError: unknown) => void;
@@ -38,9 +46,9 @@ export function ToastProvider({ children }: PropsWithChildren) {
 
   const controls = useMemo<ToastControls>(
     () => ({
-      showSuccess: (message) => {
+      showSuccess: (message, action) => {
         playSuccessHaptic();
-        setToast({ tone: 'success', message });
+        setToast({ tone: 'success', message, action });
       },
       showInfo: (message) => setToast({ tone: 'info', message }),
       showError: (error) =>
@@ -55,7 +63,8 @@ export function ToastProvider({ children }: PropsWithChildren) {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), DISPLAY_DURATIONS_MS[toast.tone]);
+    const durationMs = toast.action ? ACTION_DISPLAY_DURATION_MS : DISPLAY_DURATIONS_MS[toast.tone];
+    const timer = setTimeout(() => setToast(null), durationMs);
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -68,6 +77,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
 }
 
 function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }) {
+  const { tone, message, action } = toast;
   const insets = useSafeAreaInsets();
   return (
     <Animated.View
@@ -80,16 +90,29 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
         right: spacing.gutter,
       }}
     >
-      <Pressable
-        role="alert"
-        onPress={onDismiss}
-        className="min-h-[52px] flex-row items-center gap-3 rounded-poster border border-inputOutline/50 bg-surface px-4 py-3"
-      >
-        <Icon name={TONE_ICONS[toast.tone]} size={22} color={toast.tone} />
-        <View className="flex-1">
-          <Text variant="bodyMedium">{toast.message}</Text>
-        </View>
-      </Pressable>
+      <View className="flex-row items-center rounded-poster border border-inputOutline/50 bg-surface">
+        <Pressable
+          role="alert"
+          onPress={onDismiss}
+          className="min-h-[52px] flex-1 flex-row items-center gap-3 px-4 py-3"
+        >
+          <Icon name={TONE_ICONS[tone]} size={22} color={tone} />
+          <Text variant="bodyMedium" className="flex-1">
+            {message}
+          </Text>
+        </Pressable>
+        {action && (
+          <Button
+            label={action.label}
+            variant="text"
+            size="small"
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
     </Animated.View>
   );
 }
