@@ -1,19 +1,47 @@
-"""A recruiter's saved profiles and profile visits."""
+"""A recruiter's saved profiles, saved searches and profile visits, and the search indexes."""
 
 from datetime import date
+from enum import StrEnum, auto
+from typing import Any
 
+from sqlalchemy import ColumnElement, Index, SQLColumnExpression, Text, func, literal_column, text
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from marquee.models.base import Base, CreationTime, ProfileId, UserId
+from marquee.models.base import Base, CreationTime, PrimaryKey, ProfileId, UserId
+from marquee.models.profiles import StudentProfile
+
+
+class ProspectStatus(StrEnum):
+    WATCHING = auto()
+    EVALUATING = auto()
+    CONTACTED = auto()
+    OFFERED = auto()
+    ARCHIVED = auto()
 
 
 class SavedProfile(Base):
     __tablename__ = "saved_profiles"
+    __table_args__ = (Index(None, "recruiter_id", "created_at", "profile_id"),)
 
     recruiter_id: Mapped[UserId] = mapped_column(primary_key=True)
     profile_id: Mapped[ProfileId] = mapped_column(primary_key=True, index=True)
     followed: Mapped[bool] = mapped_column(default=False)
     note: Mapped[str] = mapped_column(default="")
+    status: Mapped[ProspectStatus] = mapped_column(default=ProspectStatus.WATCHING)
+    created_at: Mapped[CreationTime]
+    last_viewed_at: Mapped[CreationTime]
+
+
+class SavedSearch(Base):
+    __tablename__ = "saved_searches"
+
+    recruiter_id: Mapped[UserId] = mapped_column(primary_key=True)
+    # The client generates id, so it is unique only for one recruiter.
+    id: Mapped[PrimaryKey]
+    title: Mapped[str]
+    # A serialized marquee.discovery.schemas.SearchFilters.
+    filters: Mapped[dict[str, Any]] = mapped_column(JSONB)
     created_at: Mapped[CreationTime]
     last_viewed_at: Mapped[CreationTime]
 
@@ -26,3 +54,82 @@ class ProfileVisit(Base):
     recruiter_id: Mapped[UserId] = mapped_column(primary_key=True)
     profile_id: Mapped[ProfileId] = mapped_column(primary_key=True, index=True)
     visited_on: Mapped[date] = mapped_column(primary_key=True)
+
+
+def fold_accents(name: SQLColumnExpression[str]) -> ColumnElement[str]:
+    """Lets "Jose" match "José". PostgreSQL's unaccent() is not immutable, so it has no index."""
+    return func.translate(
+        func.lower(name),
+        literal_column("'áàâäãåçéèêëíìîïñóòôöõøúùûüýÿ’'::text"),
+        literal_column("'aaaaaaceeeeiiiinoooooouuuuyy'''::text"),
+        type_=Text,
+    )
+
+
+# A query uses an expression index only if it repeats the expression with the same literals.
+FOLDED_NAME = fold_accents(StudentProfile.display_name)
+# Sorts a missing GPA last, and is never null, as a keyset comparison requires.
+GPA_SORT_KEY = func.coalesce(StudentProfile.normalized_gpa, literal_column("'-1'::numeric"))
+
+# The same condition as marquee.access.policy.IS_LISTED.
+LISTED_PREDICATE = text("status = 'active' AND visibility = 'recruiters'")
+
+# What the filters and the access policy read, so that a page's ids need no table access.
+FILTER_COLUMNS = [
+    "track",
+    "discipline",
+    "position_or_focus",
+    "team_category",
+    "grad_year",
+    "normalized_gpa",
+    "state",
+    "has_video",
+    "birth_date",
+]
+
+
+def build_sort_index(name: str, *keys: SQLColumnExpression[Any]) -> Index:
+    return Index(
+        f"ix_student_profiles_search_{name}",
+        *keys,
+        StudentProfile.id,
+        postgresql_where=LISTED_PREDICATE,
+        postgresql_include=FILTER_COLUMNS,
+    )
+
+
+SEARCH_INDEXES = (
+    build_sort_index("updated", StudentProfile.updated_at),
+    build_sort_index("gpa", GPA_SORT_KEY),
+    build_sort_index("discipline_updated", StudentProfile.discipline, StudentProfile.updated_at),
+    build_sort_index("discipline_gpa", StudentProfile.discipline, GPA_SORT_KEY),
+    # The indexes below serve rare filter values, whose few matches are cheaper to find and sort.
+    Index(
+        "ix_student_profiles_search_state",
+        StudentProfile.state,
+        StudentProfile.discipline,
+        StudentProfile.grad_year,
+        StudentProfile.normalized_gpa,
+        postgresql_where=LISTED_PREDICATE,
+    ),
+    Index(
+        "ix_student_profiles_search_grad_year",
+        StudentProfile.grad_year,
+        StudentProfile.discipline,
+        StudentProfile.normalized_gpa,
+        postgresql_where=LISTED_PREDICATE,
+    ),
+    Index(
+        "ix_student_profiles_search_position",
+        StudentProfile.position_or_focus,
+        postgresql_using="gin",
+        postgresql_where=LISTED_PREDICATE,
+    ),
+    # Not partial: the planner ignores the statistics of a partial index's expression.
+    Index(
+        "ix_student_profiles_search_name",
+        FOLDED_NAME.label("folded_name"),
+        postgresql_using="gin",
+        postgresql_ops={"folded_name": "gin_trgm_ops"},
+    ),
+)
