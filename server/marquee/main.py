@@ -7,6 +7,7 @@ from fastapi import Depends, FastAPI
 from marquee.access.caller import get_current_user
 from marquee.accounts import router as accounts
 from marquee.auth import router as auth
+from marquee.catalog import router as catalog
 from marquee.core import health
 from marquee.core.body_limit import BodyLimitMiddleware
 from marquee.core.error_handlers import ErrorResponse, install_error_handlers
@@ -30,6 +31,7 @@ from marquee.tracker import router as tracker
 PUBLIC_ROUTERS = [
     health.public_router,
     auth.public_router,
+    catalog.public_router,
     accounts.public_router,
     media.public_router,
     messaging.public_router,

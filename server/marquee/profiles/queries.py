@@ -1,0 +1,67 @@
+"""Reads of a profile and its child rows. Callers check access."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from marquee.models.media import MediaItem, MediaStatus
+from marquee.models.profiles import (
+    Award,
+    Credit,
+    ScheduleEvent,
+    SectionRow,
+    StatLine,
+    StudentProfile,
+)
+
+Row = TypeVar("Row", bound=SectionRow)
+
+
+@dataclass(frozen=True)
+class ProfileRows:
+    """A profile's child rows, each list in display order."""
+
+    stat_lines: Sequence[StatLine]
+    credits: Sequence[Credit]
+    awards: Sequence[Award]
+    events: Sequence[ScheduleEvent]
+    ready_media: Sequence[MediaItem]
+
+
+def lock_profile(session: Session, profile_id: UUID) -> StudentProfile:
+    """Returns the current row under FOR NO KEY UPDATE, which serializes writers of one profile."""
+    session.flush()
+    return session.get_one(
+        StudentProfile, profile_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+
+
+def list_section_rows(session: Session, model: type[Row], profile_id: UUID) -> Sequence[Row]:
+    return session.scalars(
+        select(model).where(model.profile_id == profile_id).order_by(model.sort_index)
+    ).all()
+
+
+def list_ready_media(session: Session, profile_id: UUID) -> Sequence[MediaItem]:
+    return session.scalars(
+        select(MediaItem)
+        .where(MediaItem.profile_id == profile_id, MediaItem.status == MediaStatus.READY)
+        .order_by(MediaItem.sort_index, MediaItem.created_at)
+    ).all()
+
+
+def load_profile_rows(session: Session, profile_id: UUID) -> ProfileRows:
+    credits = list_section_rows(session, Credit, profile_id)
+    awards = list_section_rows(session, Award, profile_id)
+    events = list_section_rows(session, ScheduleEvent, profile_id)
+    return ProfileRows(
+        stat_lines=list_section_rows(session, StatLine, profile_id),
+        credits=sorted(credits, key=lambda credit: credit.year, reverse=True),
+        awards=sorted(awards, key=lambda award: award.year, reverse=True),
+        events=sorted(events, key=lambda event: event.starts_at),
+        ready_media=list_ready_media(session, profile_id),
+    )

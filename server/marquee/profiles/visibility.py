@@ -1,0 +1,69 @@
+"""Who can find a profile, and the parental consent that makes one visible under 13."""
+
+from sqlalchemy.orm import Session
+
+from marquee.access.age import is_under_13
+from marquee.access.caller import Caller
+from marquee.models.profiles import StudentProfile, Visibility, VisibilityConsent
+from marquee.profiles.errors import ConsentRequiredError
+from marquee.profiles.schemas import ConsentText, VisibilityUpdate
+
+CONSENT_TEXTS = {
+    Visibility.PROGRAM: (
+        "I am this child's parent or legal guardian. I agree that verified leaders of the programs"
+        " we join may see my child's profile and task progress, including name, photo, school,"
+        " city, grades, media and schedule. I can withdraw this at any time by making the profile"
+        " private."
+    ),
+    Visibility.RECRUITERS: (
+        "I am this child's parent or legal guardian. I agree that verified recruiters may find and"
+        " see my child's profile, including name, photo, school, city, grades, media and event"
+        " dates, and may ask me for contact. Verified leaders of the programs we join may also see"
+        " the profile and task progress. I can withdraw this at any time by making the profile"
+        " private."
+    ),
+}
+
+
+def list_consent_texts(profile: StudentProfile) -> list[ConsentText]:
+    if not is_under_13(profile.birth_date):
+        return []
+    return [ConsentText(visibility=key, text=text) for key, text in CONSENT_TEXTS.items()]
+
+
+def apply_visibility(session: Session, profile: StudentProfile, visibility: Visibility) -> None:
+    """Sets the visibility without checking permission or consent."""
+    if profile.visibility == Visibility.RECRUITERS and visibility != Visibility.RECRUITERS:
+        profile.visibility_version += 1
+    profile.visibility = visibility
+    session.flush()
+
+
+def record_consent(
+    session: Session, caller: Caller, profile: StudentProfile, visibility: Visibility
+) -> None:
+    session.add(
+        VisibilityConsent(
+            profile_id=profile.id,
+            parent_user_id=caller.id,
+            visibility=visibility,
+            consent_text=CONSENT_TEXTS[visibility],
+        )
+    )
+
+
+def change_visibility(
+    session: Session, caller: Caller, profile: StudentProfile, update: VisibilityUpdate
+) -> None:
+    """profile must come from load_decidable_profile, so under 13 the caller is a parent."""
+    if update.visibility == profile.visibility:
+        return
+    if is_under_13(profile.birth_date) and update.visibility != Visibility.PRIVATE:
+        # Comparing the text guarantees that the record holds what the parent was shown.
+        if update.consent_text != CONSENT_TEXTS[update.visibility]:
+            raise ConsentRequiredError(
+                f"consentText must equal the current text for visibility {update.visibility}",
+                field="consentText",
+            )
+        record_consent(session, caller, profile, update.visibility)
+    apply_visibility(session, profile, update.visibility)
