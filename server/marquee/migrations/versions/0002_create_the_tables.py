@@ -673,8 +673,8 @@ def upgrade() -> None:
         "contact_requests",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("recruiter_id", sa.Uuid(), nullable=True),
-        sa.Column("profile_id", sa.Uuid(), nullable=True),
-        sa.Column("message", sa.Text(), nullable=False),
+        sa.Column("profile_id", sa.Uuid(), nullable=False),
+        sa.Column("message", sa.Text(), nullable=True),
         sa.Column(
             "status",
             sa.Enum(
@@ -691,11 +691,13 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("answered_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_activity_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("message_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
             ["profile_id"],
             ["student_profiles.id"],
             name=op.f("fk_contact_requests_profile_id"),
-            ondelete="SET NULL",
+            ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(
             ["recruiter_id"],
@@ -706,10 +708,29 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_contact_requests")),
     )
     op.create_index(
-        op.f("ix_contact_requests_profile_id"), "contact_requests", ["profile_id"], unique=False
+        op.f("ix_contact_requests_created_at"),
+        "contact_requests",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_index(
-        op.f("ix_contact_requests_recruiter_id"), "contact_requests", ["recruiter_id"], unique=False
+        op.f("ix_contact_requests_profile_id_recruiter_id"),
+        "contact_requests",
+        ["profile_id", "recruiter_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_contact_requests_recruiter_id_created_at_id"),
+        "contact_requests",
+        ["recruiter_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_contact_requests_recruiter_id_last_activity_at_id"),
+        "contact_requests",
+        ["recruiter_id", "last_activity_at", "id"],
+        unique=False,
     )
     op.create_index(
         "uq_contact_requests_pending_pair",
@@ -1200,7 +1221,22 @@ def upgrade() -> None:
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
         sa.Column("sender_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "sender_role",
+            sa.Enum(
+                "student",
+                "parent",
+                "recruiter",
+                "leader",
+                "admin",
+                name="role",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
         sa.Column("body", sa.Text(), nullable=True),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -1213,14 +1249,26 @@ def upgrade() -> None:
             ["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id"), ondelete="SET NULL"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
-    )
-    op.create_index(
-        op.f("ix_messages_request_id_sent_at_id"),
-        "messages",
-        ["request_id", "sent_at", "id"],
-        unique=False,
+        sa.UniqueConstraint("request_id", "sequence", name=op.f("uq_messages_request_id_sequence")),
     )
     op.create_index(op.f("ix_messages_sender_id"), "messages", ["sender_id"], unique=False)
+    op.create_table(
+        "read_markers",
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["request_id"],
+            ["contact_requests.id"],
+            name=op.f("fk_read_markers_request_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_read_markers_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("request_id", "user_id", name=op.f("pk_read_markers")),
+    )
+    op.create_index(op.f("ix_read_markers_user_id"), "read_markers", ["user_id"], unique=False)
     op.create_table(
         "tasks",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1284,3 +1332,34 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("status = 'todo' AND NOT archived"),
     )
+    op.create_table(
+        "unread_notices",
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "request", "acceptance", "message", name="noticekind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("email_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["request_id"],
+            ["contact_requests.id"],
+            name=op.f("fk_unread_notices_request_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_unread_notices_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("request_id", "user_id", "kind", name=op.f("pk_unread_notices")),
+    )
+    op.create_index(
+        op.f("ix_unread_notices_email_due_at"),
+        "unread_notices",
+        ["email_due_at"],
+        unique=False,
+        postgresql_where=sa.text("email_due_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_unread_notices_user_id"), "unread_notices", ["user_id"], unique=False)
