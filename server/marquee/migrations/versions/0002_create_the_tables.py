@@ -1029,6 +1029,7 @@ def upgrade() -> None:
         sa.Column("imported_key", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=True),
         sa.Column("outbox_email_id", sa.Uuid(), nullable=True),
+        sa.Column("is_dismissed", sa.Boolean(), nullable=False),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["organization_id"],
