@@ -538,6 +538,18 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'active' AND visibility = 'recruiters'"),
     )
     op.create_index(
+        "ix_student_profiles_search_name",
+        "student_profiles",
+        [
+            sa.literal_column(
+                "translate(lower(display_name), 'áàâäãåçéèêëíìîïñóòôöõøúùûüýÿ’'::text, 'aaaaaaceeeeiiiinoooooouuuuyy'''::text)"
+            ).label("folded_name")
+        ],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"folded_name": "gin_trgm_ops"},
+    )
+    op.create_index(
         "ix_student_profiles_search_position",
         "student_profiles",
         ["position_or_focus"],
