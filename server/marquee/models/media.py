@@ -35,7 +35,9 @@ class MediaFailureReason(StrEnum):
 
 class MediaItem(Base):
     __tablename__ = "media_items"
-    __table_args__ = (Index(None, "next_attempt_at", postgresql_where=text("status = 'uploading'")),)
+    __table_args__ = (
+        Index(None, "next_attempt_at", postgresql_where=text("status = 'uploading'")),
+    )
 
     id: Mapped[PrimaryKey]
     profile_id: Mapped[ProfileId] = mapped_column(index=True)

@@ -1,0 +1,26 @@
+from marquee.core.errors import (
+    ConflictError,
+    InvalidInputError,
+    PayloadTooLargeError,
+    ServiceUnavailableError,
+)
+
+
+class MediaTooLargeError(PayloadTooLargeError):
+    code = "media_too_large"
+
+
+class MediaLimitReachedError(ConflictError):
+    code = "media_limit_reached"
+
+
+class MediaOrderStaleError(ConflictError):
+    code = "media_order_stale"
+
+
+class InvalidProfilePhotoError(InvalidInputError):
+    code = "invalid_profile_photo"
+
+
+class StorageUnavailableError(ServiceUnavailableError):
+    code = "storage_unavailable"

@@ -1,0 +1,1 @@
+"""File-to-file conversion of uploads. Nothing in this package touches the database."""
