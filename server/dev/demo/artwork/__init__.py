@@ -1,0 +1,1 @@
+"""Pictures, clips and recordings for the demo profiles, drawn in code."""
