@@ -4,7 +4,7 @@ from datetime import date
 from enum import StrEnum, auto
 from typing import Any
 
-from sqlalchemy import ColumnElement, Index, SQLColumnExpression, Text, func, literal_column, text
+from sqlalchemy import ColumnElement, Index, SQLColumnExpression, Text, func, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -60,8 +60,8 @@ def fold_accents(name: SQLColumnExpression[str]) -> ColumnElement[str]:
     """Lets "Jose" match "José". PostgreSQL's unaccent() is not immutable, so it has no index."""
     return func.translate(
         func.lower(name),
-        literal_column("'áàâäãåçéèêëíìîïñóòôöõøúùûüýÿ’'::text"),
-        literal_column("'aaaaaaceeeeiiiinoooooouuuuyy'''::text"),
+        text("'áàâäãåçéèêëíìîïñóòôöõøúùûüýÿ’'::text"),
+        text("'aaaaaaceeeeiiiinoooooouuuuyy'''::text"),
         type_=Text,
     )
 
@@ -69,7 +69,7 @@ def fold_accents(name: SQLColumnExpression[str]) -> ColumnElement[str]:
 # A query uses an expression index only if it repeats the expression with the same literals.
 FOLDED_NAME = fold_accents(StudentProfile.display_name)
 # Sorts a missing GPA last, and is never null, as a keyset comparison requires.
-GPA_SORT_KEY = func.coalesce(StudentProfile.normalized_gpa, literal_column("'-1'::numeric"))
+GPA_SORT_KEY = func.coalesce(StudentProfile.normalized_gpa, text("'-1'::numeric"))
 
 # The same condition as marquee.access.policy.IS_LISTED.
 LISTED_PREDICATE = text("status = 'active' AND visibility = 'recruiters'")
@@ -88,7 +88,7 @@ FILTER_COLUMNS = [
 ]
 
 
-def build_sort_index(name: str, *keys: SQLColumnExpression[Any]) -> Index:
+def build_sort_index(name: str, *keys: ColumnElement[Any] | Mapped[Any]) -> Index:
     return Index(
         f"ix_student_profiles_search_{name}",
         *keys,
