@@ -166,23 +166,24 @@ def upgrade() -> None:
         sa.Column("request_emails_enabled", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("last_active_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("auth_subject", name=op.f("uq_users_auth_subject")),
     )
     op.create_index(
-        "ix_users_deleted_at",
+        op.f("ix_users_deleted_at"),
         "users",
         ["deleted_at"],
         unique=False,
         postgresql_where=sa.text("deleted_at IS NOT NULL"),
     )
     op.create_index(
-        "ix_users_suspended",
+        op.f("ix_users_suspended_at"),
         "users",
-        ["created_at"],
+        ["suspended_at"],
         unique=False,
-        postgresql_where=sa.text("status = 'suspended'"),
+        postgresql_where=sa.text("suspended_at IS NOT NULL"),
     )
     op.create_index(
         "ix_users_without_role",
