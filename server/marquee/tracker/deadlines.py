@@ -7,11 +7,13 @@ from sqlalchemy.orm import Session
 
 from marquee.models.outreach import Application
 from marquee.models.tracker import Stage, Task
+from marquee.tracker.service import check_custom_task_limit
 
 
 def create_deadline(
     session: Session, application: Application, *, task_id: UUID, title: str, due_date: date
 ) -> Task:
+    check_custom_task_limit(session, application.profile_id)
     task = Task(
         id=task_id,
         profile_id=application.profile_id,

@@ -3,6 +3,7 @@
 from collections.abc import Iterable
 from datetime import date, timedelta
 
+from marquee.catalog.limits import LIMITS
 from marquee.catalog.task_templates import (
     FINAL_GRADE,
     FIRST_MONTH_OF_SCHOOL_YEAR,
@@ -12,8 +13,6 @@ from marquee.catalog.task_templates import (
 )
 from marquee.models.profiles import Track
 
-# A profile without a grad year gets the tasks of the most distant class.
-DEFAULT_YEARS_OUT = 6
 FIRST_CATCH_UP_DELAY_DAYS = 3
 MAX_CATCH_UP_INTERVAL_DAYS = 7
 MIN_CATCH_UP_INTERVAL_DAYS = 2
@@ -24,7 +23,8 @@ SENIOR_YEAR_START = SchoolDate(grade=FINAL_GRADE, month=FIRST_MONTH_OF_SCHOOL_YE
 
 
 def get_effective_grad_year(grad_year: int | None, today: date) -> int:
-    return today.year + DEFAULT_YEARS_OUT if grad_year is None else grad_year
+    """A profile without a grad year gets the tasks of the most distant class."""
+    return today.year + LIMITS.max_years_to_graduation if grad_year is None else grad_year
 
 
 def list_matching_templates(

@@ -1,17 +1,20 @@
 """Request and response schemas of tasks, devices and the digest."""
 
-from datetime import date, datetime
+from datetime import UTC, date, datetime
 from typing import Annotated, Self
 from uuid import UUID, uuid4
 
 from pydantic import AwareDatetime, Field, StringConstraints, model_validator
 
 from marquee.catalog.task_templates import RelatedSection
+from marquee.core.pagination import Page
 from marquee.core.schemas import ApiModel, RequestModel
 from marquee.models.tracker import Stage, TaskStatus
 
 TaskTitle = Annotated[str, StringConstraints(min_length=1, max_length=120)]
 TaskNotes = Annotated[str, StringConstraints(max_length=2000)]
+DueDate = Annotated[date, Field(ge=date(2000, 1, 1), le=date(2100, 1, 1))]
+ChangeTime = Annotated[AwareDatetime, Field(ge=datetime.fromtimestamp(0, UTC))]
 
 
 class TaskSummary(ApiModel):
@@ -37,16 +40,12 @@ class TaskResponse(TaskSummary):
     link_url: str | None
 
 
-class TaskList(ApiModel):
+class TaskList(Page[TaskResponse]):
     """Every active task, by due date, then stage, then template order.
 
     The list is bounded by the custom task limit and is cached whole for offline use, so
     `next_cursor` is always null.
     """
-
-    items: list[TaskResponse]
-    next_cursor: None
-    can_edit: bool
 
 
 class NewTask(RequestModel):
@@ -54,7 +53,7 @@ class NewTask(RequestModel):
     profile_id: UUID | None = None
     title: TaskTitle
     stage: Stage = Stage.PREPARE
-    due_date: date | None = None
+    due_date: DueDate | None = None
     notes: TaskNotes = ""
 
 
@@ -62,8 +61,8 @@ class TaskUpdate(RequestModel):
     """Omitted fields keep their value. A null `due_date` clears it."""
 
     status: TaskStatus | None = None
-    changed_at: AwareDatetime | None = None
-    due_date: date | None = None
+    changed_at: ChangeTime | None = None
+    due_date: DueDate | None = None
     notes: TaskNotes | None = None
     title: TaskTitle | None = None
     stage: Stage | None = None

@@ -27,7 +27,7 @@ SYNC_BATCH_SIZE = 200
 def sync_tasks(session: Session, profile: StudentProfile) -> None:
     """Seed or reseed the template tasks of `profile`. Idempotent."""
     session.flush()
-    # The daily job takes the same lock, so two syncs never insert the same template.
+    # The daily job and every task update take the same lock.
     session.execute(
         select(StudentProfile.id)
         .where(StudentProfile.id == profile.id)
@@ -69,9 +69,7 @@ def sync_locked_profiles(session: Session, profiles: Sequence[StudentProfile]) -
     today = get_today()
     profile_ids = [profile.id for profile in profiles]
     tasks_by_profile: dict[UUID, dict[str, Task]] = defaultdict(dict)
-    # Locked, so that a task cannot be checked between being read here and being archived.
-    tasks = select(Task).where(Task.profile_id.in_(profile_ids)).with_for_update()
-    for task in session.scalars(tasks):
+    for task in session.scalars(select(Task).where(Task.profile_id.in_(profile_ids))):
         if task.template_code:
             tasks_by_profile[task.profile_id][task.template_code] = task
 
