@@ -1,0 +1,1 @@
+"""Delivers live events from PostgreSQL to WebSocket clients."""
