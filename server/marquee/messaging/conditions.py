@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, case, exists, literal, literal_column, select
+from sqlalchemy import ColumnElement, Uuid, case, exists, literal, literal_column, select, type_coerce
 from sqlalchemy.orm import aliased
 
 from marquee.access import policy
@@ -45,7 +45,7 @@ def build_verified_recruiter_condition() -> policy.Condition:
 
 def build_visible_profile_condition() -> policy.Condition:
     """The request's recruiter sees the profile."""
-    return policy.build_recruiter_condition(ContactRequest.recruiter_id.expression)
+    return policy.build_recruiter_condition(type_coerce(ContactRequest.recruiter_id, Uuid()))
 
 
 def build_read_condition(caller: Caller) -> policy.Condition:

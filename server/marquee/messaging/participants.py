@@ -27,6 +27,7 @@ def list_participants(session: Session, request_ids: Collection[UUID]) -> set[tu
     """Returns (request id, user id) pairs."""
     requests = (
         select(ContactRequest.id)
+        .select_from(ContactRequest)
         .join(StudentProfile)
         .where(ContactRequest.id.in_(request_ids), policy.IS_ACTIVE)
     )

@@ -14,7 +14,6 @@ from marquee.core.settings import get_settings
 from marquee.messaging.live.hub import RESYNC_FRAME, EventHub
 from marquee.models.users import AuthSession
 
-APPLICATION_NAME = "marquee_event_listener"
 RECONNECT_DELAY_SECONDS = 1
 
 logger = structlog.get_logger()
@@ -42,7 +41,7 @@ async def relay_notifications(hub: EventHub) -> None:
     connection = await psycopg.AsyncConnection.connect(
         get_settings().database_url,
         autocommit=True,
-        application_name=APPLICATION_NAME,
+        fallback_application_name="marquee_event_listener",
         connect_timeout=5,
         # The connection never writes, so only TCP keepalives reveal a silent network failure.
         keepalives_idle=10,
