@@ -1,0 +1,55 @@
+import type { PropsWithChildren } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+const MAX_SCALE = 4;
+const DOUBLE_TAP_SCALE = 2.5;
+
+/** Zooms `children` by pinch or double tap, and pans them while zoomed. */
+export function ZoomableView({ children }: PropsWithChildren) {
+  const { width, height } = useWindowDimensions();
+  const scale = useSharedValue(1);
+  // Fractions from -1 to 1 of the overflow, so zooming out re-centers the content by itself.
+  const panX = useSharedValue(0);
+  const panY = useSharedValue(0);
+
+  const pinch = Gesture.Pinch().onChange(({ scaleChange }) => {
+    scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE));
+  });
+  const pan = Gesture.Pan().onChange(({ changeX, changeY }) => {
+    const overflow = (scale.get() - 1) / 2;
+    if (overflow === 0) return;
+    panX.set(clamp(panX.get() + changeX / (width * overflow), -1, 1));
+    panY.set(clamp(panY.get() + changeY / (height * overflow), -1, 1));
+  });
+  const doubleTap = Gesture.Tap()
+    .numberOfTaps(2)
+    .onEnd(() => {
+      scale.set(withTiming(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE));
+    });
+
+  const zoomStyle = useAnimatedStyle(() => {
+    const overflow = (scale.get() - 1) / 2;
+    return {
+      transform: [
+        { translateX: panX.get() * width * overflow },
+        { translateY: panY.get() * height * overflow },
+        { scale: scale.get() },
+      ],
+    };
+  });
+
+  return (
+    <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
+      <View collapsable={false} className="flex-1 overflow-hidden">
+        <Animated.View style={[{ flex: 1 }, zoomStyle]}>{children}</Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}

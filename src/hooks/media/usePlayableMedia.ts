@@ -1,0 +1,15 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { getMediaOptions } from '@/api/generated/@tanstack/react-query.gen';
+
+/**
+ * Fetches the item once for each viewing. The signed URL in a cached profile may have expired, and
+ * a new URL in the middle of playback would restart the player.
+ */
+export function usePlayableMedia(mediaId: string) {
+  const queryClient = useQueryClient();
+  const options = getMediaOptions({ path: { media_id: mediaId } });
+  const query = useQuery({ ...options, staleTime: Infinity, gcTime: 0 });
+
+  return { query, reload: () => queryClient.resetQueries({ queryKey: options.queryKey }) };
+}
