@@ -39,6 +39,7 @@ class RosterInvitation(Base):
     birth_date: Mapped[date | None]
     discipline: Mapped[str]
     team_name: Mapped[str | None]
+    # A digest, so that erasing the name and email columns erases them everywhere.
     duplicate_key: Mapped[str]
     # duplicate_key before any edit: the leader's file still holds the uncorrected address.
     imported_key: Mapped[str]
@@ -47,6 +48,8 @@ class RosterInvitation(Base):
     outbox_email_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("outbox_emails.id", ondelete="SET NULL"), index=True
     )
+    # Hides the invitation from its recipient's list. The leader is not told.
+    is_dismissed: Mapped[bool] = mapped_column(default=False)
     sent_at: Mapped[CreationTime]
 
 

@@ -1,0 +1,22 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID, uuid4
+
+from pydantic import Field, StringConstraints
+
+from marquee.core.schemas import ApiModel, RequestModel
+
+
+class NewComment(RequestModel):
+    id: UUID = Field(default_factory=uuid4)
+    body: Annotated[str, StringConstraints(min_length=1, max_length=2000)]
+
+
+class CommentResponse(ApiModel):
+    id: UUID
+    organization_name: str
+    # Null once the leader's account is deleted.
+    leader_name: str | None
+    # Null once the leader's account is deleted or an admin removes the comment.
+    body: str | None
+    created_at: datetime

@@ -1,0 +1,1 @@
+"""Reads a roster export into validated rows. Nothing here touches the database."""

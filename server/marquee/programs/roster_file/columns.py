@@ -1,0 +1,110 @@
+"""Matches the cells of a header row to roster fields."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass
+from enum import StrEnum
+
+
+class ColumnKind(StrEnum):
+    FULL_NAME = "name"
+    FIRST_NAME = "firstName"
+    LAST_NAME = "lastName"
+    EMAIL = "email"
+    PARENT_EMAIL = "parentEmail"
+    GRAD_YEAR = "gradYear"
+    GRADE = "grade"
+    BIRTH_DATE = "birthDate"
+    TRACK = "track"
+    DISCIPLINE = "discipline"
+    TEAM = "team"
+
+
+@dataclass(frozen=True)
+class Column:
+    index: int
+    header: str
+    kind: ColumnKind
+
+
+# Patterns match a header reduced to lower-case letters, so that case, spacing, punctuation and
+# numbering ("athlete_1_dob", "Athlete DOB") need no aliases of their own.
+_STUDENT = (
+    "(?:(?:student|athlete|player|participant|child|member|performer|dancer|swimmer|camper)s?)"
+)
+_PARENT = "(?:(?:parent|guardian|mother|father|mom|dad|family|household|caregiver)s?)"
+_QUALIFIER = (
+    "(?:of|the|or|and|your|whatis|hs|highschool|current|expected|anticipated|legal|primary|main"
+    "|optional|required|mmdd(?:yy)+|ddmm(?:yy)+|(?:yy)+mmdd)"
+)
+_EMAIL = "(?:(?:school|personal|home|work|contact|preferred)?e?mail(?:address|addr|id)?(?:s|es)?)"
+
+# Each kind lists its aliases best first: of several matching columns, the best one is read.
+_ALIASES: dict[ColumnKind, tuple[str, ...]] = {
+    ColumnKind.FULL_NAME: (
+        "(?:full|display)?names?(?:lastfirst|firstlast|firstandlast)?",
+        "(?:last(?:name)?first|first(?:name)?(?:and)?last)(?:name)?",
+    ),
+    ColumnKind.FIRST_NAME: ("(?:first|given|fore|f)names?|namefirst|first", "preferredname"),
+    ColumnKind.LAST_NAME: ("(?:last|family|sur|l)name|namelast|last",),
+    ColumnKind.EMAIL: (_EMAIL,),
+    ColumnKind.PARENT_EMAIL: (
+        f"(?:{_PARENT}{_QUALIFIER}*)+{_EMAIL}",
+        f"{_EMAIL}(?:{_QUALIFIER}*{_PARENT})+",
+    ),
+    ColumnKind.GRAD_YEAR: (
+        "(?:grad|graduation|graduating)(?:year|yr|class|date)?|year(?:of)?grad(?:uation)?|yog",
+        "class(?:of|year)|cohort(?:year)?",
+        "class|year|yr",
+    ),
+    ColumnKind.GRADE: ("(?:school)?grades?(?:level)?|gr|yearinschool",),
+    ColumnKind.BIRTH_DATE: ("birth(?:date|day)|date(?:of)?birth|dob|bday|bdate|born",),
+    ColumnKind.TRACK: ("track|athleteorcreative",),
+    ColumnKind.DISCIPLINE: (
+        "(?:(?:discipline|sport|artform|art|activity)s?(?:or|and)?)+(?:name)?",
+        "activities",
+    ),
+    ColumnKind.TEAM: ("(?:(?:team|ensemble|squad)s?(?:or)?)+(?:name)?", "group|troupe|cast"),
+}
+
+_AFFIX = f"(?:{_STUDENT}|{_QUALIFIER})*"
+_PATTERNS = [
+    (kind, alias_index, re.compile(f"{_AFFIX}(?:{alias}){_AFFIX}"))
+    for kind, aliases in _ALIASES.items()
+    for alias_index, alias in enumerate(aliases)
+]
+_STUDENT_PATTERN = re.compile(_STUDENT)
+_MAX_HEADER_LENGTH = 60
+
+# Exports list several guardians, and a row may fill in only the second.
+_REPEATABLE_KINDS = {ColumnKind.PARENT_EMAIL}
+
+
+def match_columns(headers: Sequence[str]) -> list[Column]:
+    """Return the columns to read, in file order. Every other column is never looked at."""
+    ranked_columns = sorted(
+        filter(None, (_rank_column(index, header) for index, header in enumerate(headers))),
+        key=lambda ranked_column: ranked_column[0],
+    )
+    columns: list[Column] = []
+    matched_kinds: set[ColumnKind] = set()
+    for _, column in ranked_columns:
+        if column.kind in _REPEATABLE_KINDS or column.kind not in matched_kinds:
+            columns.append(column)
+            matched_kinds.add(column.kind)
+    return sorted(columns, key=lambda column: column.index)
+
+
+def _rank_column(index: int, header: str) -> tuple[tuple[int, bool], Column] | None:
+    """Return the column with its sort key: "Student Email" ranks before a bare "Email"."""
+    if len(header) > _MAX_HEADER_LENGTH or "@" in header:
+        return None
+    letters = re.sub("[^a-z]", "", header.lower())
+    # A bare "Player" is the last resort for a name, and "Player #" is a number.
+    if _STUDENT_PATTERN.fullmatch(letters) and "#" not in header:
+        return (len(_PATTERNS), False), Column(index, header, ColumnKind.FULL_NAME)
+    for kind, alias_index, pattern in _PATTERNS:
+        if pattern.fullmatch(letters):
+            is_unqualified = _STUDENT_PATTERN.search(letters) is None
+            return (alias_index, is_unqualified), Column(index, header, kind)
+    return None
