@@ -1,0 +1,1 @@
+export type CreateSocket = (url: string) => WebSocket;

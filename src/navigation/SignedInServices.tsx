@@ -1,0 +1,28 @@
+import type { PropsWithChildren } from 'react';
+
+import { LiveQuerySync } from '@/components/messaging/LiveQuerySync';
+import { ReminderSync } from '@/components/tracker/ReminderSync';
+import { useCurrentUser } from '@/contexts/CurrentUserContext';
+import { LiveUpdatesProvider } from '@/contexts/LiveUpdatesContext';
+import { TaskQueueProvider } from '@/contexts/TaskQueueContext';
+import { UploadQueueProvider } from '@/contexts/UploadQueueContext';
+import { useTimeZoneSync } from '@/hooks/accounts/useTimeZoneSync';
+import { isFamilyRole } from '@/utils/roles';
+
+/** The work that runs behind every screen once the user has finished setting up. */
+export function SignedInServices({ children }: PropsWithChildren) {
+  const { role } = useCurrentUser();
+  useTimeZoneSync();
+
+  return (
+    <LiveUpdatesProvider>
+      <TaskQueueProvider>
+        <UploadQueueProvider>
+          {children}
+          <LiveQuerySync />
+          {isFamilyRole(role) && <ReminderSync />}
+        </UploadQueueProvider>
+      </TaskQueueProvider>
+    </LiveUpdatesProvider>
+  );
+}

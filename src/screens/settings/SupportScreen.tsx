@@ -1,0 +1,66 @@
+import * as Clipboard from 'expo-clipboard';
+import * as Linking from 'expo-linking';
+import { View } from 'react-native';
+
+import { Banner, Button, Card, ListCard, Screen, Text, useToast } from '@/components/ui';
+import { buildSettings } from '@/config/buildSettings';
+
+const COMMON_QUESTIONS = [
+  {
+    question: 'My code didn’t arrive',
+    answer:
+      'Look in your spam folder, then ask for a new code. If your school blocks outside mail, use a personal email.',
+  },
+  {
+    question: 'Recruiters can’t find my profile',
+    answer:
+      'New profiles are private. Open Settings, then Visibility, and choose verified recruiters.',
+  },
+  {
+    question: 'My birth date is wrong',
+    answer: 'A linked parent can correct it in the profile’s Basics. Without one, email us.',
+  },
+  {
+    question: 'Someone made me uncomfortable',
+    answer: 'Report or block them from the conversation’s menu, and tell an adult you trust.',
+  },
+];
+
+export function SupportScreen() {
+  const toast = useToast();
+  const { supportEmail, version } = buildSettings;
+
+  async function copyAddress() {
+    await Clipboard.setStringAsync(supportEmail);
+    toast.showSuccess('Address copied.');
+  }
+
+  async function composeEmail() {
+    const subject = encodeURIComponent(`Help with Marquee ${version}`);
+    try {
+      await Linking.openURL(`mailto:${supportEmail}?subject=${subject}`);
+    } catch {
+      toast.showError('No mail app is set up on this phone. Copy the address instead.');
+    }
+  }
+
+  return (
+    <Screen header="back" title="Help and support" hasOfflineBanner={false}>
+      <Card isFeatured title="Talk to a person" subtitle={supportEmail}>
+        <View className="gap-1">
+          <Button label="Email support" icon="mail" onPress={composeEmail} />
+          <Button label="Copy address" variant="text" size="small" onPress={copyAddress} />
+        </View>
+      </Card>
+      <ListCard title="Common questions">
+        {COMMON_QUESTIONS.map(({ question, answer }) => (
+          <View key={question} className="gap-1 py-3">
+            <Text variant="bodyStrong">{question}</Text>
+            <Text color="textMuted">{answer}</Text>
+          </View>
+        ))}
+      </ListCard>
+      <Banner tone="warning" message="If anyone is in danger right now, call 911." />
+    </Screen>
+  );
+}
