@@ -603,6 +603,9 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("contact_name", sa.Text(), nullable=False),
+        sa.Column("contact_email", sa.Text(), nullable=True),
+        sa.Column("notes", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["profile_id"],
@@ -978,6 +981,37 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_push_devices_user_id"), "push_devices", ["user_id"], unique=False)
     op.create_table(
+        "recommendations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("profile_id", sa.Uuid(), nullable=False),
+        sa.Column("recommender_name", sa.Text(), nullable=False),
+        sa.Column("recommender_role", sa.Text(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "requested",
+                "received",
+                "thanked",
+                name="recommendationstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["profile_id"],
+            ["student_profiles.id"],
+            name=op.f("fk_recommendations_profile_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_recommendations")),
+    )
+    op.create_index(
+        op.f("ix_recommendations_profile_id"), "recommendations", ["profile_id"], unique=False
+    )
+    op.create_table(
         "retained_texts",
         sa.Column("source_id", sa.Uuid(), nullable=False),
         sa.Column("profile_id", sa.Uuid(), nullable=False),
@@ -1163,6 +1197,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("profile_id", "id", name=op.f("pk_schedule_events")),
     )
     op.create_table(
+        "share_link_open_counts",
+        sa.Column("profile_id", sa.Uuid(), nullable=False),
+        sa.Column("opened_on", sa.Date(), nullable=False),
+        sa.Column("open_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["profile_id"],
+            ["student_profiles.id"],
+            name=op.f("fk_share_link_open_counts_profile_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("profile_id", "opened_on", name=op.f("pk_share_link_open_counts")),
+    )
+    op.create_table(
         "stat_lines",
         sa.Column("profile_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1283,6 +1330,58 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("request_id", "user_id", name=op.f("pk_read_markers")),
     )
     op.create_index(op.f("ix_read_markers_user_id"), "read_markers", ["user_id"], unique=False)
+    op.create_table(
+        "recommendation_applications",
+        sa.Column("recommendation_id", sa.Uuid(), nullable=False),
+        sa.Column("application_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["application_id"],
+            ["applications.id"],
+            name=op.f("fk_recommendation_applications_application_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["recommendation_id"],
+            ["recommendations.id"],
+            name=op.f("fk_recommendation_applications_recommendation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "recommendation_id", "application_id", name=op.f("pk_recommendation_applications")
+        ),
+    )
+    op.create_index(
+        op.f("ix_recommendation_applications_application_id"),
+        "recommendation_applications",
+        ["application_id"],
+        unique=False,
+    )
+    op.create_table(
+        "share_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("application_id", sa.Uuid(), nullable=False),
+        sa.Column("profile_id", sa.Uuid(), nullable=False),
+        sa.Column("visibility_version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["application_id"],
+            ["applications.id"],
+            name=op.f("fk_share_links_application_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["profile_id"],
+            ["student_profiles.id"],
+            name=op.f("fk_share_links_profile_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_share_links")),
+        sa.UniqueConstraint("application_id", name=op.f("uq_share_links_application_id")),
+        sa.UniqueConstraint("token", name=op.f("uq_share_links_token")),
+    )
+    op.create_index(op.f("ix_share_links_profile_id"), "share_links", ["profile_id"], unique=False)
     op.create_table(
         "tasks",
         sa.Column("id", sa.Uuid(), nullable=False),
