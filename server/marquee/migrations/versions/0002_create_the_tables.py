@@ -484,8 +484,8 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("status = 'active' AND visibility = 'recruiters'"),
         postgresql_include=[
+            "updated_at",
             "track",
-            "discipline",
             "position_or_focus",
             "team_category",
             "grad_year",
@@ -503,7 +503,6 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'active' AND visibility = 'recruiters'"),
         postgresql_include=[
             "track",
-            "discipline",
             "position_or_focus",
             "team_category",
             "grad_year",
@@ -520,6 +519,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("status = 'active' AND visibility = 'recruiters'"),
         postgresql_include=[
+            "updated_at",
             "track",
             "discipline",
             "position_or_focus",
@@ -537,6 +537,16 @@ def upgrade() -> None:
         ["grad_year", "discipline", "normalized_gpa"],
         unique=False,
         postgresql_where=sa.text("status = 'active' AND visibility = 'recruiters'"),
+        postgresql_include=[
+            "id",
+            "updated_at",
+            "track",
+            "position_or_focus",
+            "team_category",
+            "state",
+            "has_video",
+            "birth_date",
+        ],
     )
     op.create_index(
         "ix_student_profiles_search_name",
@@ -561,9 +571,19 @@ def upgrade() -> None:
     op.create_index(
         "ix_student_profiles_search_state",
         "student_profiles",
-        ["state", "discipline", "grad_year", "normalized_gpa"],
+        ["state", "discipline", "grad_year"],
         unique=False,
         postgresql_where=sa.text("status = 'active' AND visibility = 'recruiters'"),
+        postgresql_include=[
+            "id",
+            "updated_at",
+            "track",
+            "position_or_focus",
+            "team_category",
+            "normalized_gpa",
+            "has_video",
+            "birth_date",
+        ],
     )
     op.create_index(
         "ix_student_profiles_search_updated",
