@@ -47,3 +47,7 @@ export function createFakePush({
   };
   return fakePush;
 }
+
+export function createFakeReminderAdapters(): { pushGateway: FakePush } {
+  return { pushGateway: createFakePush() };
+}

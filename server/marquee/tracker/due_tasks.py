@@ -80,8 +80,13 @@ def select_open_tasks(last_due_date: ColumnElement[Any]) -> Select[*tuple[Any, .
 
 
 def build_has_due_task_condition() -> ColumnElement[bool]:
-    """It is daytime for the `User`, who accepts reminders and has a due or overdue task."""
-    return select_open_tasks(build_daytime_date()).correlate(User).exists()
+    """It is daytime for the `User`, who accepts reminders and has a due or overdue task.
+
+    With EXISTS the planner picks a merge join that rereads every earlier profile for each batch.
+    """
+    today = build_daytime_date()
+    first_task = select_open_tasks(today).with_only_columns(Task.due_date).limit(1)
+    return today.is_not(None) & first_task.correlate(User).scalar_subquery().is_not(None)
 
 
 def load_digest_tasks(session: Session, user_ids: Collection[UUID]) -> dict[UUID, list[OpenTask]]:
@@ -96,7 +101,7 @@ def load_digest_tasks(session: Session, user_ids: Collection[UUID]) -> dict[UUID
             StudentProfile.user_id.is_not_distinct_from(User.id).label("is_own"),
             (Task.due_date <= today).label("is_due"),
         )
-        .where(User.id.in_(user_ids))
+        .where(User.id.in_(user_ids), FAMILY_MEMBERS.c.user_id.in_(user_ids))
         .order_by(Task.due_date, STAGE_INDEX, Task.title)
     )
     tasks_by_user: dict[UUID, list[OpenTask]] = defaultdict(list)

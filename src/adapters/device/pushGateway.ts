@@ -62,7 +62,11 @@ export const pushGateway: PushGateway = {
       id: NOTIFICATION_ID,
       title,
       body,
-      android: { channelId: CHANNEL_ID, pressAction: { id: 'default' } },
+      android: {
+        channelId: CHANNEL_ID,
+        smallIcon: 'notification_icon',
+        pressAction: { id: 'default' },
+      },
     });
   },
 

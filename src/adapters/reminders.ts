@@ -1,0 +1,5 @@
+import type { PushGateway } from './pushGateway';
+
+export interface ReminderAdapters {
+  pushGateway: PushGateway;
+}

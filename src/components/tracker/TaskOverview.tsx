@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { Linking, View } from 'react-native';
+
+import type { TaskResponse } from '@/api/generated';
+import { Card, Checkbox, ListCard, ListRow, StatusTag, Text, useToast } from '@/components/ui';
+import { useForegroundTime } from '@/hooks/tracker/useForegroundTime';
+import { isDone } from '@/services/tracker/taskLists';
+
+import { STAGE_APPEARANCES } from './stages';
+import { capitalizeText, describeTaskTiming } from './taskTiming';
+import { useCheckTask } from './useCheckTask';
+
+/** The task's checkbox, guidance and links. */
+export function TaskOverview({ task, canEdit }: { task: TaskResponse; canEdit: boolean }) {
+  const checkTask = useCheckTask(task.profileId);
+  const timing = describeTaskTiming(task, useForegroundTime());
+  const stage = STAGE_APPEARANCES[task.stage];
+
+  return (
+    <>
+      <Card isFeatured>
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
+          <StatusTag label={stage.label} tone={stage.tone} />
+          <Text variant="captionStrong" color={isDone(task) ? 'success' : timing.color}>
+            {capitalizeText(timing.text)}
+          </Text>
+        </View>
+        <View className="flex-row items-center gap-3">
+          <Checkbox
+            label={task.title}
+            isChecked={isDone(task)}
+            isDisabled={!canEdit}
+            onChange={(isChecked) => checkTask(task.id, isChecked)}
+          />
+          <Text role="heading" variant="heading" className="flex-1">
+            {task.title}
+          </Text>
+        </View>
+        {task.guidance ? <Text color="textMuted">{task.guidance}</Text> : null}
+      </Card>
+      <TaskLinks task={task} />
+    </>
+  );
+}
+
+function TaskLinks({ task: { section, linkLabel, linkUrl } }: { task: TaskResponse }) {
+  const navigation = useNavigation();
+  const toast = useToast();
+
+  function openSection(name: NonNullable<TaskResponse['section']>) {
+    if (name === 'media') navigation.navigate('Media');
+    else navigation.navigate('ProfileSection', { section: name });
+  }
+
+  function openLink(url: string) {
+    Linking.openURL(url).catch(() => toast.showError('That page couldn’t be opened.'));
+  }
+
+  if (!section) return null;
+  return (
+    <ListCard>
+      <ListRow
+        icon="person"
+        title={`Open ${capitalizeText(section)}`}
+        subtitle="Related profile section"
+        onPress={() => openSection(section)}
+      />
+      {linkLabel && linkUrl ? (
+        <ListRow
+          icon="open-outline"
+          iconColor="info"
+          title={linkLabel}
+          subtitle="Official site, opens in your browser"
+          onPress={() => openLink(linkUrl)}
+        />
+      ) : null}
+    </ListCard>
+  );
+}

@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { LayoutAnimationConfig } from 'react-native-reanimated';
+
+import type { TaskResponse } from '@/api/generated';
+import {
+  ListCard,
+  ListRow,
+  QueryState,
+  SkeletonCard,
+  SkeletonGroup,
+  TextLink,
+} from '@/components/ui';
+import { useSelectedStudent } from '@/contexts/SelectedStudentContext';
+import { useForegroundTime } from '@/hooks/tracker/useForegroundTime';
+import { useTasks } from '@/hooks/tracker/useTasks';
+import { getProgress, isDone } from '@/services/tracker/taskLists';
+import { durations } from '@/theme';
+import { joinDetails } from '@/utils/text';
+
+import { STAGE_APPEARANCES } from './stages';
+import { TaskRow } from './TaskRow';
+import { describeTaskTiming } from './taskTiming';
+import { useCheckTask, type CheckTask } from './useCheckTask';
+
+const NEXT_TASK_COUNT = 3;
+
+/** Keeps a checked task in the list just long enough for its checkmark to be seen. */
+function useDelayedRemoval(checkTask: CheckTask) {
+  const [retainedTaskId, setRetainedTaskId] = useState<string | null>(null);
+
+  useEffect(() => {
+    if (!retainedTaskId) return;
+    const timer = setTimeout(() => setRetainedTaskId(null), durations.slide);
+    return () => clearTimeout(timer);
+  }, [retainedTaskId]);
+
+  const checkAndRetainTask = useCallback<CheckTask>(
+    (taskId, isChecked) => {
+      setRetainedTaskId(taskId);
+      checkTask(taskId, isChecked);
+    },
+    [checkTask],
+  );
+  return { retainedTaskId, checkAndRetainTask };
+}
+
+export function UpNextCard() {
+  const navigation = useNavigation();
+  const { profileId, canEdit } = useSelectedStudent();
+  const { query, tasks } = useTasks(profileId);
+  const { retainedTaskId, checkAndRetainTask } = useDelayedRemoval(useCheckTask(profileId));
+  const now = useForegroundTime();
+
+  const { doneCount, totalCount } = getProgress(tasks);
+  const nextTasks = tasks
+    .filter((task) => !isDone(task) || task.id === retainedTaskId)
+    .slice(0, NEXT_TASK_COUNT);
+
+  function openTracker() {
+    navigation.navigate('Tabs', { screen: 'Tracker' }, { pop: true });
+  }
+
+  function renderRow(task: TaskResponse) {
+    const { text, color } = describeTaskTiming(task, now);
+    return (
+      <TaskRow
+        key={task.id}
+        taskId={task.id}
+        title={task.title}
+        subtitle={joinDetails(STAGE_APPEARANCES[task.stage].label, text)}
+        subtitleColor={color}
+        isDone={isDone(task)}
+        canEdit={canEdit}
+        onCheck={checkAndRetainTask}
+      />
+    );
+  }
+
+  return (
+    <QueryState
+      query={query}
+      offlineMessage="Connect once to load your tasks. After that they work offline."
+      skeleton={
+        <SkeletonGroup>
+          <SkeletonCard lineCount={6} />
+        </SkeletonGroup>
+      }
+    >
+      {() => (
+        <LayoutAnimationConfig key={profileId} skipEntering skipExiting>
+          <ListCard
+            title="Up next"
+            accessory={
+              totalCount > 0 && (
+                <TextLink label={`${doneCount} of ${totalCount} done`} onPress={openTracker} />
+              )
+            }
+          >
+            {nextTasks.map(renderRow)}
+            {nextTasks.length === 0 && (
+              <ListRow
+                icon="trophy"
+                iconColor="warning"
+                title="All caught up"
+                subtitle="Nothing is waiting. Add your own tasks in the tracker."
+                onPress={openTracker}
+              />
+            )}
+          </ListCard>
+        </LayoutAnimationConfig>
+      )}
+    </QueryState>
+  );
+}
