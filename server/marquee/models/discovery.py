@@ -74,8 +74,10 @@ GPA_SORT_KEY = func.coalesce(StudentProfile.normalized_gpa, text("'-1'::numeric"
 # The same condition as marquee.access.policy.IS_LISTED.
 LISTED_PREDICATE = text("status = 'active' AND visibility = 'recruiters'")
 
-# What the filters and the access policy read, so that a page's ids need no table access.
-FILTER_COLUMNS = [
+# What the filters, the sort and the access policy read, so that a page's ids need no table access.
+SEARCH_COLUMNS = [
+    "id",
+    "updated_at",
     "track",
     "discipline",
     "position_or_focus",
@@ -88,37 +90,26 @@ FILTER_COLUMNS = [
 ]
 
 
-def build_sort_index(name: str, *keys: ColumnElement[Any] | Mapped[Any]) -> Index:
+def build_covering_index(name: str, *keys: str | ColumnElement[Any]) -> Index:
+    """A string in `keys` names a column of student_profiles."""
+    columns = StudentProfile.__table__.columns
     return Index(
         f"ix_student_profiles_search_{name}",
-        *keys,
-        StudentProfile.id,
+        *(columns[key] if isinstance(key, str) else key for key in keys),
         postgresql_where=LISTED_PREDICATE,
-        postgresql_include=FILTER_COLUMNS,
+        postgresql_include=[column for column in SEARCH_COLUMNS if column not in set(keys)],
     )
 
 
 SEARCH_INDEXES = (
-    build_sort_index("updated", StudentProfile.updated_at),
-    build_sort_index("gpa", GPA_SORT_KEY),
-    build_sort_index("discipline_updated", StudentProfile.discipline, StudentProfile.updated_at),
-    build_sort_index("discipline_gpa", StudentProfile.discipline, GPA_SORT_KEY),
-    # The indexes below serve rare filter values, whose few matches are cheaper to find and sort.
-    Index(
-        "ix_student_profiles_search_state",
-        StudentProfile.state,
-        StudentProfile.discipline,
-        StudentProfile.grad_year,
-        StudentProfile.normalized_gpa,
-        postgresql_where=LISTED_PREDICATE,
-    ),
-    Index(
-        "ix_student_profiles_search_grad_year",
-        StudentProfile.grad_year,
-        StudentProfile.discipline,
-        StudentProfile.normalized_gpa,
-        postgresql_where=LISTED_PREDICATE,
-    ),
+    # In sort order, so that a search with many matches stops after one page.
+    build_covering_index("updated", "updated_at", "id"),
+    build_covering_index("gpa", GPA_SORT_KEY, "id"),
+    build_covering_index("discipline_updated", "discipline", "updated_at", "id"),
+    build_covering_index("discipline_gpa", "discipline", GPA_SORT_KEY, "id"),
+    # For rare filter values, whose few matches are cheaper to find first and then sort.
+    build_covering_index("state", "state", "discipline", "grad_year"),
+    build_covering_index("grad_year", "grad_year", "discipline", "normalized_gpa"),
     Index(
         "ix_student_profiles_search_position",
         StudentProfile.position_or_focus,
