@@ -36,6 +36,7 @@ export * from './layout/Screen';
 export * from './layout/ScreenHeader';
 export * from './layout/SectionHeader';
 export * from './layout/SegmentedControl';
+export * from './layout/useRefreshControl';
 export * from './overlays/ActionSheet';
 export * from './overlays/ConfirmProvider';
 export * from './overlays/FormSheet';

@@ -2,12 +2,14 @@ import { Pressable } from 'react-native';
 
 import type { ColorName } from '@/theme';
 
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 interface TextLinkProps {
   label: string;
   onPress: () => void;
   color?: ColorName;
+  trailingIcon?: IconName;
   accessibilityLabel?: string;
   className?: string;
 }
@@ -17,6 +19,7 @@ export function TextLink({
   label,
   onPress,
   color = 'accentText',
+  trailingIcon,
   accessibilityLabel = label,
   className = '',
 }: TextLinkProps) {
@@ -25,11 +28,12 @@ export function TextLink({
       role="button"
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
-      className={`-my-3 min-h-[44px] min-w-[44px] justify-center active:opacity-70 ${className}`}
+      className={`-my-3 min-h-[44px] min-w-[44px] flex-row items-center gap-0.5 active:opacity-70 ${className}`}
     >
       <Text variant="captionStrong" color={color}>
         {label}
       </Text>
+      {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
     </Pressable>
   );
 }

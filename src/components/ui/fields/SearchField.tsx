@@ -3,7 +3,7 @@ import { TextField, type TextFieldProps } from './TextField';
 
 interface SearchFieldProps extends Pick<
   TextFieldProps,
-  'value' | 'onChangeText' | 'maxLength' | 'className'
+  'value' | 'onChangeText' | 'maxLength' | 'hint' | 'className'
 > {
   /** Also the accessible name. */
   placeholder: string;

@@ -20,6 +20,8 @@ interface ListRowProps {
   /** Rendered outside the pressable area, so it can be a control of its own. */
   trailing?: ReactNode;
   value?: string;
+  /** A tag before the chevron, inside the pressable area. */
+  badge?: ReactNode;
   onPress?: () => void;
   hasChevron?: boolean;
   isDestructive?: boolean;
@@ -37,6 +39,7 @@ export function ListRow({
   leading,
   trailing,
   value,
+  badge,
   onPress,
   hasChevron = Boolean(onPress) && !trailing,
   isDestructive = false,
@@ -68,6 +71,7 @@ export function ListRow({
           {value}
         </Text>
       ) : null}
+      {badge}
       {hasChevron && <Icon name="chevron-forward" size={18} color="iconMuted" />}
     </>
   );

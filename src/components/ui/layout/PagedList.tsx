@@ -42,6 +42,8 @@ interface PagedListProps<Item> {
   header?: ReactElement;
   separator?: keyof typeof SEPARATORS;
   offlineMessage?: string;
+  /** Runs beside the list's own refetch when the user pulls to refresh. */
+  onRefresh?: () => unknown;
   extraData?: unknown;
   listRef?: Ref<FlashListRef<Item>>;
 }
@@ -55,12 +57,13 @@ export function PagedList<Item>({
   header,
   separator = 'gap',
   offlineMessage,
+  onRefresh,
   extraData,
   listRef,
 }: PagedListProps<Item>) {
   const { data, hasNextPage, isFetchNextPageError, isFetchingNextPage, fetchNextPage } = query;
   const items = useMemo(() => getPagedItems(data), [data]);
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh?.()]));
 
   function handleEndReached() {
     if (hasNextPage && !isFetchingNextPage && !isFetchNextPageError) void fetchNextPage();
