@@ -14,6 +14,9 @@ class Limits(ApiModel):
     document_bytes: int
     media_item_count: int
     section_row_count: int
+    position_count: int
+    test_score_count: int
+    featured_stat_count: int
     film_link_count: int
     custom_task_count: int
     daily_request_count: int
@@ -32,6 +35,9 @@ LIMITS = Limits(
     document_bytes=20 * MEGABYTE,
     media_item_count=40,
     section_row_count=200,
+    position_count=5,
+    test_score_count=20,
+    featured_stat_count=3,
     film_link_count=5,
     custom_task_count=500,
     daily_request_count=20,

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
+from marquee.catalog.limits import LIMITS
 from marquee.core.clock import get_now
 from marquee.models.media import MediaItem, MediaKind
 from marquee.models.profiles import Credit, StatLine, StudentProfile
@@ -13,7 +14,6 @@ from marquee.profiles.completeness import compute_completeness
 from marquee.profiles.media_items import KINDS_WITH_POSTER
 from marquee.profiles.queries import load_profile_rows, lock_profile
 
-FEATURED_STAT_LIMIT = 3
 NORMALIZED_GPA_SCALE = 4
 
 
@@ -59,5 +59,6 @@ def select_featured_stats(
     if not selected_lines and credits:
         return [{"label": "Credit" if len(credits) == 1 else "Credits", "value": str(len(credits))}]
     return [
-        {"label": line.label, "value": line.value} for line in selected_lines[:FEATURED_STAT_LIMIT]
+        {"label": line.label, "value": line.value}
+        for line in selected_lines[: LIMITS.featured_stat_count]
     ]

@@ -127,7 +127,7 @@ class BasicsUpdate(SectionUpdate):
     display_name: Annotated[PersonName, PUBLIC]
     track: Track
     discipline: DisciplineCode
-    position_or_focus: Annotated[list[Label], Field(max_length=5)]
+    position_or_focus: Annotated[list[Label], Field(max_length=LIMITS.position_count)]
     team_category: TeamCategory | None
     grad_year: int | None
     school_name: Annotated[str, StringConstraints(max_length=120), PUBLIC]
@@ -138,7 +138,7 @@ class BasicsUpdate(SectionUpdate):
 class AcademicsUpdate(SectionUpdate):
     gpa: Gpa | None
     gpa_scale: Literal[4, 5] = 4
-    test_scores: Annotated[list[ExamScoreInput], Field(max_length=20)]
+    test_scores: Annotated[list[ExamScoreInput], Field(max_length=LIMITS.test_score_count)]
 
 
 class StatsUpdate(SectionUpdate):

@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session
 from marquee.access.caller import Caller
 from marquee.access.profiles import load_editable_profile
 from marquee.catalog.disciplines import get_discipline, resolve_position
+from marquee.catalog.limits import LIMITS
 from marquee.catalog.prompts import SectionName
 from marquee.models.profiles import (
     Award,
@@ -21,7 +22,7 @@ from marquee.models.profiles import (
     Track,
 )
 from marquee.models.users import User
-from marquee.profiles.derived import FEATURED_STAT_LIMIT, refresh_profile
+from marquee.profiles.derived import refresh_profile
 from marquee.profiles.detail import build_profile_detail, build_sections, get_section_version
 from marquee.profiles.errors import (
     GpaAboveScaleError,
@@ -123,9 +124,9 @@ def apply_academics(_: Session, profile: StudentProfile, update: AcademicsUpdate
 
 def apply_stats(session: Session, profile: StudentProfile, update: StatsUpdate) -> None:
     featured_count = sum(item.featured for item in update.items)
-    if featured_count > FEATURED_STAT_LIMIT:
+    if featured_count > LIMITS.featured_stat_count:
         raise TooManyFeaturedStatsError(
-            f"At most {FEATURED_STAT_LIMIT} items may be featured, got {featured_count}"
+            f"At most {LIMITS.featured_stat_count} items may be featured, got {featured_count}"
         )
     replace_rows(session, profile, StatLine, update.items)
 

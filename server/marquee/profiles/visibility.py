@@ -1,9 +1,17 @@
 """Who can find a profile, and the parental consent that makes one visible under 13."""
 
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import select, union
 from sqlalchemy.orm import Session
 
 from marquee.access.age import is_under_13
 from marquee.access.caller import Caller
+from marquee.core.clock import get_now, get_today
+from marquee.core.events import EventKind, publish_event
+from marquee.models.discovery import ProfileVisit, SavedProfile
+from marquee.models.messaging import ContactRequest
 from marquee.models.profiles import StudentProfile, Visibility, VisibilityConsent
 from marquee.profiles.errors import ConsentRequiredError
 from marquee.profiles.schemas import ConsentText, VisibilityUpdate
@@ -31,10 +39,31 @@ def list_consent_texts(profile: StudentProfile) -> list[ConsentText]:
     return [ConsentText(visibility=key, text=text) for key, text in CONSENT_TEXTS.items()]
 
 
+def announce_profile_hidden(session: Session, profile_id: UUID) -> None:
+    """Tells the recruiters whose app is likely to hold the profile to drop it."""
+    yesterday = get_today() - timedelta(days=1)
+    recruiter_ids = union(
+        select(SavedProfile.recruiter_id).where(SavedProfile.profile_id == profile_id),
+        select(ProfileVisit.recruiter_id).where(
+            ProfileVisit.profile_id == profile_id, ProfileVisit.visited_on >= yesterday
+        ),
+        select(ContactRequest.recruiter_id).where(
+            ContactRequest.profile_id == profile_id, ContactRequest.recruiter_id.is_not(None)
+        ),
+    )
+    publish_event(session, session.scalars(recruiter_ids), EventKind.PROFILE_HIDDEN, profile_id)
+
+
 def apply_visibility(session: Session, profile: StudentProfile, visibility: Visibility) -> None:
     """Sets the visibility without checking permission or consent."""
-    if profile.visibility == Visibility.RECRUITERS and visibility != Visibility.RECRUITERS:
+    if visibility == profile.visibility:
+        return
+    if profile.visibility == Visibility.RECRUITERS:
         profile.visibility_version += 1
+        announce_profile_hidden(session, profile.id)
+    if visibility == Visibility.RECRUITERS:
+        # To a recruiter, a profile that appears has changed.
+        profile.updated_at = get_now()
     profile.visibility = visibility
     session.flush()
 

@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 from sqlalchemy import select
 
@@ -78,6 +80,16 @@ def test_leaving_recruiters_increments_the_visibility_version(client, factory, s
 
     session.refresh(student.profile)
     assert student.profile.visibility_version == 1
+
+
+def test_becoming_findable_advances_updated_at(client, clock, factory, session):
+    student = factory.create_student()
+    clock.shift(timedelta(days=1))
+
+    put_visibility(client, student, student.profile, "recruiters")
+
+    session.refresh(student.profile)
+    assert student.profile.updated_at == get_now()
 
 
 def test_view_only_parent_is_told_that_nothing_is_editable(client, factory, child):

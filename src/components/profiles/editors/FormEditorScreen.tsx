@@ -1,0 +1,51 @@
+import type { FormikValues } from 'formik';
+import type { PropsWithChildren } from 'react';
+
+import { getErrorMessage } from '@/api/errors';
+import type { ProfileDetail, SectionName } from '@/api/generated';
+import { Banner, Button, ErrorBanner, Form } from '@/components/ui';
+import { useIsReadOnly } from '@/hooks/profiles/useProfile';
+import { isConflictError } from '@/hooks/profiles/useSaveSection';
+import type { SectionFormState } from '@/hooks/profiles/useSectionForm';
+
+import { EditorScreen } from './EditorScreen';
+
+interface FormEditorScreenProps<Values extends FormikValues> extends PropsWithChildren {
+  title: string;
+  profile: ProfileDetail;
+  section: SectionName;
+  state: SectionFormState<Values>;
+}
+
+export function FormEditorScreen<Values extends FormikValues>({
+  state: { form, discardDraft },
+  children,
+  ...screenProps
+}: FormEditorScreenProps<Values>) {
+  const isReadOnly = useIsReadOnly(screenProps.profile);
+  // The invalid field can be scrolled out of view, so the footer says why nothing was saved.
+  const hasFieldErrors = form.submitCount > 0 && !form.isValid;
+
+  const footer = (
+    <>
+      {isConflictError(form.submitError) ? (
+        <Banner
+          tone="warning"
+          message={getErrorMessage(form.submitError)}
+          actionLabel="Use theirs"
+          onAction={discardDraft}
+        />
+      ) : (
+        <ErrorBanner error={form.submitError} />
+      )}
+      {hasFieldErrors && <Banner tone="danger" message="Not saved yet. Check the field in red." />}
+      <Button label="Save" onPress={form.submitForm} isDisabled={isReadOnly} />
+    </>
+  );
+
+  return (
+    <EditorScreen {...screenProps} footer={footer}>
+      <Form form={form}>{children}</Form>
+    </EditorScreen>
+  );
+}
