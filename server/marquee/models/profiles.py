@@ -42,6 +42,7 @@ class StudentProfile(Base):
         CheckConstraint("gpa >= 0 AND gpa <= gpa_scale", name="gpa_within_scale"),
         CheckConstraint("gpa_scale IN (4, 5)", name="gpa_scale"),
         Index(None, "purge_at", postgresql_where=text("purge_at IS NOT NULL")),
+        Index(None, "suspended_at", postgresql_where=text("suspended_at IS NOT NULL")),
     )
 
     id: Mapped[PrimaryKey]
@@ -50,6 +51,7 @@ class StudentProfile(Base):
         ForeignKey("users.id", ondelete="SET NULL"), unique=True
     )
     status: Mapped[ProfileStatus] = mapped_column(default=ProfileStatus.ACTIVE)
+    suspended_at: Mapped[datetime | None]
     visibility: Mapped[Visibility] = mapped_column(default=Visibility.PRIVATE)
     # Increases whenever visibility leaves "recruiters", which invalidates older share links.
     visibility_version: Mapped[int] = mapped_column(default=0)

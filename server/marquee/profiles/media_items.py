@@ -29,17 +29,27 @@ def build_stream_url(caller: Caller, media_id: UUID) -> str:
     return sign_path(caller, f"/media/{media_id}/stream")
 
 
+def add_poster_variant(stream_url: str) -> str:
+    separator = "&" if "?" in stream_url else "?"
+    return f"{stream_url}{separator}variant=poster"
+
+
 def build_poster_url(caller: Caller, media_id: UUID) -> str:
-    return f"{build_stream_url(caller, media_id)}&variant=poster"
+    return add_poster_variant(build_stream_url(caller, media_id))
 
 
 def build_media_response(item: MediaItem, caller: Caller | None) -> MediaResponse:
     """Signs the URLs for caller. With no caller, the response has no URLs."""
-    stream_url = poster_url = None
-    if caller is not None and item.status == MediaStatus.READY:
-        stream_url = build_stream_url(caller, item.id)
-        if item.kind in KINDS_WITH_POSTER:
-            poster_url = build_poster_url(caller, item.id)
+    return build_media_response_at(item, build_stream_url(caller, item.id) if caller else None)
+
+
+def build_media_response_at(item: MediaItem, stream_url: str | None) -> MediaResponse:
+    """stream_url is the route that serves the item once it is ready."""
+    if item.status != MediaStatus.READY:
+        stream_url = None
+    poster_url = None
+    if stream_url is not None and item.kind in KINDS_WITH_POSTER:
+        poster_url = add_poster_variant(stream_url)
     return MediaResponse(
         id=item.id,
         profile_id=item.profile_id,

@@ -65,10 +65,15 @@ def save_section(
 
     previous_content = read_visible_content(session, profile, section)
     apply_update(session, profile, update)
-    profile.section_versions = {**profile.section_versions, section: version + 1}
+    increment_section_version(profile, section)
     is_visible_change = read_visible_content(session, profile, section) != previous_content
     refresh_profile(session, profile.id, is_visible_change=is_visible_change)
     return build_profile_detail(session, caller, profile)
+
+
+def increment_section_version(profile: StudentProfile, section: SectionName) -> None:
+    version = get_section_version(profile, section)
+    profile.section_versions = {**profile.section_versions, section: version + 1}
 
 
 def read_visible_content(session: Session, profile: StudentProfile, section: SectionName) -> object:

@@ -1,4 +1,4 @@
-"""Creating a profile and correcting its birth date."""
+"""Changes to a profile that other features make."""
 
 from datetime import date
 from uuid import UUID
@@ -6,9 +6,11 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from marquee.access.age import is_under_13
+from marquee.catalog.prompts import SectionName
 from marquee.models.profiles import StudentProfile, Visibility
 from marquee.profiles.derived import refresh_profile
 from marquee.profiles.schemas import NewProfile
+from marquee.profiles.sections import increment_section_version
 from marquee.profiles.validation import (
     validate_birth_date,
     validate_discipline_track,
@@ -49,3 +51,14 @@ def change_birth_date(session: Session, profile: StudentProfile, birth_date: dat
     if is_under_13(birth_date):
         apply_visibility(session, profile, Visibility.PRIVATE)
     session.flush()
+
+
+def remove_profile_text(session: Session, profile: StudentProfile) -> None:
+    """Clears the bio and film links and hides the profile, after a report."""
+    profile.bio = ""
+    profile.film_links = []
+    # An editor that is still open must not save the removed content back unnoticed.
+    increment_section_version(profile, SectionName.BIO)
+    increment_section_version(profile, SectionName.MEDIA)
+    apply_visibility(session, profile, Visibility.PRIVATE)
+    refresh_profile(session, profile.id)
