@@ -418,6 +418,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column(
             "visibility",
             sa.Enum(
@@ -602,6 +603,13 @@ def upgrade() -> None:
             "has_video",
             "birth_date",
         ],
+    )
+    op.create_index(
+        op.f("ix_student_profiles_suspended_at"),
+        "student_profiles",
+        ["suspended_at"],
+        unique=False,
+        postgresql_where=sa.text("suspended_at IS NOT NULL"),
     )
     op.create_table(
         "applications",
