@@ -11,16 +11,19 @@ interface FakePushOptions {
   isGranted?: boolean;
   /** The user's answer to the system prompt. */
   willGrant?: boolean;
+  isLaunchedByPress?: boolean;
 }
 
 /** A PushGateway that records each digest instead of showing it. */
 export function createFakePush({
   isGranted = false,
   willGrant = true,
+  isLaunchedByPress = false,
 }: FakePushOptions = {}): FakePush {
   const pressListeners = new Set<() => void>();
   let backgroundHandler: (() => Promise<void>) | undefined;
   let hasPermission = isGranted;
+  let hasUnhandledPress = isLaunchedByPress;
 
   const fakePush: FakePush = {
     sentDigests: [],
@@ -37,6 +40,8 @@ export function createFakePush({
     },
     addPressListener(listener) {
       pressListeners.add(listener);
+      if (hasUnhandledPress) listener();
+      hasUnhandledPress = false;
       return () => pressListeners.delete(listener);
     },
     setBackgroundHandler(handler) {

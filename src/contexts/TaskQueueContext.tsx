@@ -29,7 +29,11 @@ export function TaskQueueProvider({ children }: PropsWithChildren) {
       countUnsyncedChanges: () => queue.getChanges().length,
       clearUserData: () => queue.stop(),
     });
-    void queue.start().finally(() => setStartedQueue(queue));
+    // If storage cannot be read, the queue starts empty and still sends new checkmarks.
+    void queue
+      .start()
+      .catch(() => undefined)
+      .then(() => setStartedQueue(queue));
 
     return () => {
       queue.stop();

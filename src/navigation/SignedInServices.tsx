@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 
 import { LiveQuerySync } from '@/components/messaging/LiveQuerySync';
-import { ReminderSync } from '@/components/tracker/ReminderSync';
+import { TrackerSync } from '@/components/tracker/TrackerSync';
 import { useCurrentUser } from '@/contexts/CurrentUserContext';
 import { LiveUpdatesProvider } from '@/contexts/LiveUpdatesContext';
 import { TaskQueueProvider } from '@/contexts/TaskQueueContext';
@@ -20,7 +20,7 @@ export function SignedInServices({ children }: PropsWithChildren) {
         <UploadQueueProvider>
           {children}
           <LiveQuerySync />
-          {isFamilyRole(role) && <ReminderSync />}
+          {isFamilyRole(role) && <TrackerSync />}
         </UploadQueueProvider>
       </TaskQueueProvider>
     </LiveUpdatesProvider>

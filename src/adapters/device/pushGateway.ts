@@ -41,9 +41,12 @@ async function getDeviceToken(): Promise<string> {
   return token;
 }
 
-// Notifee reports the tap that launches the app to one of these two handlers.
 notifee.onForegroundEvent(handleEvent);
 notifee.onBackgroundEvent(handleEvent);
+// Android reports the tap that launches the app here, and iOS as a foreground event.
+void notifee.getInitialNotification().then((initialNotification) => {
+  if (initialNotification) reportPress();
+});
 
 export const pushGateway: PushGateway = {
   hasPermission: async () => isAuthorized(await notifee.getNotificationSettings()),

@@ -2,6 +2,9 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { FamilyInvitationsCard } from '@/components/families/FamilyInvitationsCard';
 import { StudentSwitcher } from '@/components/families/StudentSwitcher';
+import { UnreadCard } from '@/components/messaging/UnreadCard';
+import { CompletenessCard } from '@/components/profiles/CompletenessCard';
+import { VisibilityChip } from '@/components/profiles/VisibilityChip';
 import { ReminderPromptCard } from '@/components/tracker/ReminderPromptCard';
 import { UpNextCard } from '@/components/tracker/UpNextCard';
 import { Screen } from '@/components/ui';
@@ -28,12 +31,15 @@ export function HomeScreen() {
     <Screen
       eyebrow={getGreeting(now)}
       title={getFirstName(displayName)}
+      headerRight={<VisibilityChip profileId={profileId} />}
       offlineMessage={offlineMessage}
       onRefresh={() => queryClient.invalidateQueries()}
     >
       <StudentSwitcher />
       <FamilyInvitationsCard />
+      <CompletenessCard profileId={profileId} />
       <UpNextCard />
+      <UnreadCard />
       <ReminderPromptCard />
     </Screen>
   );

@@ -123,6 +123,14 @@ describe('digest', () => {
     expect(server.listRequests(CLAIM_ROUTE).at(-1)?.token).toBe(credentials?.token);
   });
 
+  test('opens the tracker when its tap launches the app', async () => {
+    const pushGateway = createFakePush({ isLaunchedByPress: true });
+
+    await renderWithTasks({ adapters: { pushGateway } });
+
+    expect(await screen.findByRole('heading', { name: 'Tracker' })).toBeOnTheScreen();
+  });
+
   test('opens the tracker when it is tapped', async () => {
     const { pushGateway } = await renderWithPush({ isGranted: true });
 

@@ -7,7 +7,7 @@ import { useTaskQueue } from '@/contexts/TaskQueueContext';
 import { useDigestDelivery } from '@/hooks/tracker/useDigestDelivery';
 
 /** The tracker's background work: digests, taps on them, and refused checkmarks. */
-export function ReminderSync() {
+export function TrackerSync() {
   const navigation = useNavigation();
   const { pushGateway } = useAdapters();
   const queue = useTaskQueue();
