@@ -1,0 +1,124 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+
+import { resolveApiUrl } from '@/api/client';
+import type { CardStat, ProfileCard } from '@/api/generated';
+import { Card, Poster, PosterTag, Skeleton, SkeletonGroup, StatusTag, Text } from '@/components/ui';
+import { formatDuration, formatGpa } from '@/utils/numbers';
+import { joinDetails } from '@/utils/text';
+
+const MAX_STAT_COUNT = 3;
+const NARROW_SCREEN_WIDTH = 360;
+
+function listCardStats({ gradYear, gpa, gpaScale, featuredStats }: ProfileCard): CardStat[] {
+  const stats: CardStat[] = [];
+  if (gradYear !== null) stats.push({ label: 'Class', value: String(gradYear) });
+  if (gpa !== null) {
+    stats.push({ label: gpaScale === 4 ? 'GPA' : `GPA / ${gpaScale}`, value: formatGpa(gpa) });
+  }
+  return [...stats, ...featuredStats].slice(0, MAX_STAT_COUNT);
+}
+
+function usePosterClassName(): string {
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  return `min-h-[108px] rounded-poster ${isNarrow ? 'w-[84px]' : 'w-[104px]'}`;
+}
+
+interface StudentCardProps extends PropsWithChildren {
+  card: ProfileCard;
+  onOpen: () => void;
+  /** A button for the top right corner. */
+  action: ReactNode;
+  hasViewedMark?: boolean;
+}
+
+export function StudentCard({ card, onOpen, action, hasViewedMark, children }: StudentCardProps) {
+  const { poster } = card;
+  const stats = listCardStats(card);
+  const role = card.positionOrFocus.at(0) ?? card.disciplineLabel;
+  const isMarkedViewed = hasViewedMark && card.isViewed && !card.hasUpdate;
+  const summary = joinDetails(
+    card.displayName,
+    card.hasUpdate && 'Updated',
+    isMarkedViewed && 'Viewed',
+    role,
+    card.location,
+    ...stats.map(({ label, value }) => `${label} ${value}`),
+  );
+
+  return (
+    <Card isCompact isFeatured={card.hasUpdate}>
+      <Pressable
+        role="button"
+        aria-label={summary}
+        onPress={onOpen}
+        className="flex-row gap-card active:opacity-70"
+      >
+        <Poster
+          imageUrl={poster && resolveApiUrl(poster.url)}
+          cacheKey={poster ? `poster:${poster.mediaId}` : undefined}
+          icon={card.disciplineIcon}
+          seed={card.id}
+          className={usePosterClassName()}
+        >
+          <View className="flex-1 items-start justify-between p-1.5">
+            <View>
+              {card.hasUpdate && <StatusTag label="Updated" tone="warning" />}
+              {isMarkedViewed && <PosterTag label="Viewed" icon="eye" />}
+            </View>
+            {poster?.durationSec ? (
+              <PosterTag label={formatDuration(poster.durationSec)} icon="play" />
+            ) : null}
+          </View>
+        </Poster>
+        <View className="flex-1 justify-center gap-2 py-1">
+          <View>
+            <Text variant="subheading" numberOfLines={2} className="pr-7">
+              {card.displayName}
+            </Text>
+            <Text variant="caption" color="textMuted" numberOfLines={2}>
+              {joinDetails(role, card.location)}
+            </Text>
+          </View>
+          <View className="flex-row gap-card">
+            {stats.map(({ label, value }, index) => (
+              <View key={index} className={index === stats.length - 1 ? 'flex-1' : 'max-w-[45%]'}>
+                <Text variant="subheading" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                  {value}
+                </Text>
+                <Text
+                  variant="caption"
+                  color="textMuted"
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.2}
+                >
+                  {label}
+                </Text>
+              </View>
+            ))}
+          </View>
+        </View>
+      </Pressable>
+      <View className="absolute right-1.5 top-2.5">{action}</View>
+      {children}
+    </Card>
+  );
+}
+
+export function StudentCardSkeletons() {
+  const posterClassName = usePosterClassName();
+  return (
+    <SkeletonGroup>
+      {[0, 1, 2, 3].map((index) => (
+        <Card key={index} isCompact className="flex-row">
+          <Skeleton className={posterClassName} />
+          <View className="flex-1 justify-center gap-3">
+            <Skeleton className="h-4 w-3/5" />
+            <Skeleton className="h-3 w-4/5" />
+            <Skeleton className="h-8 w-3/4" />
+          </View>
+        </Card>
+      ))}
+    </SkeletonGroup>
+  );
+}

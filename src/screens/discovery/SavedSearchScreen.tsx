@@ -1,0 +1,81 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useEffect, useMemo } from 'react';
+import { View } from 'react-native';
+
+import type { SavedSearchResponse } from '@/api/generated';
+import { SearchResults } from '@/components/discovery/SearchResults';
+import {
+  Chip,
+  ChipRow,
+  EmptyState,
+  IconButton,
+  Screen,
+  useConfirm,
+  useToast,
+} from '@/components/ui';
+import { useDeleteSavedSearch, useMarkSavedSearchViewed } from '@/hooks/discovery/useSavedSearches';
+import { useCatalog } from '@/hooks/profiles/useCatalog';
+import { compactFilters, listActiveFilters } from '@/services/discovery/filters';
+
+export type SavedSearchParams = { search: SavedSearchResponse };
+
+export function SavedSearchScreen({ route }: StaticScreenProps<SavedSearchParams>) {
+  const { search } = route.params;
+  const navigation = useNavigation();
+  const toast = useToast();
+  const confirm = useConfirm();
+  const { data: catalog } = useCatalog();
+  const deleteSearch = useDeleteSavedSearch();
+  const { mutate: markViewed } = useMarkSavedSearchViewed();
+  const filters = useMemo(() => compactFilters(search.filters), [search.filters]);
+
+  useEffect(() => markViewed({ path: { search_id: search.id } }), [markViewed, search.id]);
+
+  async function handleDelete() {
+    const isConfirmed = await confirm({
+      title: 'Delete this search?',
+      message: 'Students you saved from it stay in Saved.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    deleteSearch.mutate(
+      { path: { search_id: search.id } },
+      { onSuccess: () => navigation.goBack(), onError: (error) => toast.showError(error) },
+    );
+  }
+
+  return (
+    <Screen
+      title={search.title}
+      header="back"
+      layout="fixed"
+      headerRight={
+        <IconButton
+          icon="trash-outline"
+          label="Delete search"
+          isLoading={deleteSearch.isPending}
+          onPress={() => void handleDelete()}
+        />
+      }
+    >
+      <View className="px-gutter">
+        <ChipRow isScrollable>
+          {listActiveFilters(filters, catalog).map(({ label }, index) => (
+            <Chip key={index} label={label} />
+          ))}
+        </ChipRow>
+      </View>
+      <SearchResults
+        filters={filters}
+        empty={
+          <EmptyState
+            icon="search"
+            title="No matches yet"
+            message="When a student matches this search, you’ll see a count beside it in Saved."
+          />
+        }
+      />
+    </Screen>
+  );
+}
