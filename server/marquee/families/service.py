@@ -1,0 +1,115 @@
+"""Creates and removes parent links."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import delete, func, select
+from sqlalchemy.orm import Session
+
+from marquee.access import policy
+from marquee.access.caller import Caller
+from marquee.access.profiles import list_family_users, load_profile
+from marquee.access.roles import require_role
+from marquee.core.clock import get_now
+from marquee.core.errors import ConflictError, NotFoundError, UnauthorizedError
+from marquee.core.events import EventKind, publish_event
+from marquee.families import rules
+from marquee.families.errors import StudentLimitError
+from marquee.families.queries import list_parent_links
+from marquee.families.schemas import NewStudent
+from marquee.messaging.service import close_threads
+from marquee.models.families import FamilyInvitation, ParentLink
+from marquee.models.profiles import ProfileStatus, StudentProfile, Visibility
+from marquee.models.users import Role, User, UserStatus
+from marquee.profiles.service import create_profile
+from marquee.profiles.visibility import apply_visibility
+
+UNMANAGED_PROFILE_RETENTION = timedelta(days=90)
+MAX_STUDENT_COUNT = 20
+
+
+def lock_account(session: Session, caller: Caller) -> User:
+    """Serializes the caller's new links with each other and with the deletion of the account."""
+    user = session.get_one(
+        User, caller.id, with_for_update={"key_share": True}, populate_existing=True
+    )
+    if user.status == UserStatus.DELETED:
+        raise UnauthorizedError(f"User {caller.id} was deleted")
+    return user
+
+
+def require_student_capacity(session: Session, parent_user_id: UUID) -> None:
+    student_count = session.execute(
+        select(func.count())
+        .select_from(ParentLink)
+        .join(StudentProfile)
+        .where(ParentLink.parent_user_id == parent_user_id, policy.IS_ACTIVE)
+    ).scalar_one()
+    if student_count >= MAX_STUDENT_COUNT:
+        raise StudentLimitError(f"A parent account links to at most {MAX_STUDENT_COUNT} students")
+
+
+def publish_family_change(session: Session, profile_id: UUID) -> None:
+    """Tells each family member's open app to refetch its students and permissions."""
+    for user in list_family_users(session, profile_id):
+        publish_event(session, [user.id], EventKind.ACCOUNT, user.id)
+
+
+def create_student(session: Session, caller: Caller, details: NewStudent) -> UUID:
+    """Returns the id of the new profile. A retry with the same link_id returns the same id."""
+    require_role(caller, Role.PARENT)
+    lock_account(session, caller)
+    if link := session.get(ParentLink, details.link_id):
+        if link.parent_user_id != caller.id:
+            raise ConflictError(f"linkId {details.link_id} is in use")
+        return link.profile_id
+
+    require_student_capacity(session, caller.id)
+    profile = create_profile(session, details, user_id=None)
+    session.add(
+        ParentLink(
+            id=details.link_id,
+            parent_user_id=caller.id,
+            profile_id=profile.id,
+            guardian_statement=details.guardian_statement,
+        )
+    )
+    return profile.id
+
+
+def unlink_parent(session: Session, caller: Caller, profile_id: UUID, link_id: UUID) -> None:
+    """A parent leaves, or an adult student removes a parent."""
+    profile = load_profile(session, profile_id, policy.build_linked_condition(caller), lock=True)
+    links = {link.id: link for link in list_parent_links(session, profile_id)}
+    if link_id not in links:
+        raise NotFoundError(f"Parent link {link_id} was not found")
+    if error := rules.find_removal_error(caller, profile, links[link_id], len(links)):
+        raise error
+    remove_parent_link(session, links[link_id])
+
+
+def remove_parent_link(session: Session, link: ParentLink) -> None:
+    """Deletes `link` without a permission check and applies the last-parent rules."""
+    profile = session.get_one(
+        StudentProfile, link.profile_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+    publish_family_change(session, profile.id)
+    # A removed parent must not be able to return, or admit someone, through their own invitation.
+    session.execute(
+        delete(FamilyInvitation).where(
+            FamilyInvitation.profile_id == profile.id,
+            FamilyInvitation.inviter_user_id == link.parent_user_id,
+        )
+    )
+    session.execute(delete(ParentLink).where(ParentLink.id == link.id))
+    if profile.status == ProfileStatus.DELETED or not rules.depends_on_parent(profile):
+        return
+
+    remaining_links = list_parent_links(session, profile.id)
+    if not remaining_links:
+        apply_visibility(session, profile, Visibility.PRIVATE)
+        close_threads(session, profile.id)
+        profile.purge_at = get_now() + UNMANAGED_PROFILE_RETENTION
+    elif not any(remaining_link.can_edit for remaining_link in remaining_links):
+        # With view-only links alone, nobody could hide, export or delete this profile.
+        remaining_links[0].can_edit = True
