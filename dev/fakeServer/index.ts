@@ -19,6 +19,8 @@ export { FakeApiError, FakeResponse } from './http';
 
 export const FAKE_API_URL = 'https://api.marquee.test';
 
+const MAX_JSON_LENGTH = 1024 * 1024;
+
 export interface ReceivedRequest {
   /** The method and the path, such as `GET /tasks`. */
   requestLine: string;
@@ -99,6 +101,10 @@ export class FakeServer {
   };
 
   private dispatch({ requestLine, query, body, token = '' }: ReceivedRequest): unknown {
+    if (JSON.stringify(body ?? '').length > MAX_JSON_LENGTH) {
+      throw new FakeApiError(413, 'payload_too_large');
+    }
+
     const request = { query, body, state: this.state };
     const publicRoute = findRoute(this.stubs, requestLine) ?? findRoute(publicRoutes, requestLine);
     if (publicRoute) return publicRoute.handler({ ...request, params: publicRoute.params });

@@ -33,7 +33,8 @@ export function isTimeoutError(error: unknown): boolean {
 /** True when the API itself did not answer: no network, a timeout, or a gateway error. */
 export function isNetworkError(error: unknown): boolean {
   if (!isAxiosError(error) || error.code === AxiosError.ERR_CANCELED) return false;
-  return !error.response || GATEWAY_STATUSES.includes(error.response.status);
+  if (!error.response) return true;
+  return GATEWAY_STATUSES.includes(error.response.status) && getErrorCode(error) === undefined;
 }
 
 export function getErrorCodeMessage(code: ErrorCode | undefined): string {

@@ -4,6 +4,7 @@ import { LiveQuerySync } from '@/components/messaging/LiveQuerySync';
 import { TrackerSync } from '@/components/tracker/TrackerSync';
 import { useCurrentUser } from '@/contexts/CurrentUserContext';
 import { LiveUpdatesProvider } from '@/contexts/LiveUpdatesContext';
+import { MessageOutboxProvider } from '@/contexts/MessageOutboxContext';
 import { TaskQueueProvider } from '@/contexts/TaskQueueContext';
 import { UploadQueueProvider } from '@/contexts/UploadQueueContext';
 import { useTimeZoneSync } from '@/hooks/accounts/useTimeZoneSync';
@@ -18,7 +19,7 @@ export function SignedInServices({ children }: PropsWithChildren) {
     <LiveUpdatesProvider>
       <TaskQueueProvider>
         <UploadQueueProvider>
-          {children}
+          <MessageOutboxProvider>{children}</MessageOutboxProvider>
           <LiveQuerySync />
           {isFamilyRole(role) && <TrackerSync />}
         </UploadQueueProvider>

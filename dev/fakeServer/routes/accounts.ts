@@ -35,6 +35,7 @@ export function buildNewUser(email: string): Me {
     setupStep: 'role',
     membership: null,
     students: [],
+    supportEmail: 'support@example.com',
     notificationSettings: {
       remindersEnabled: true,
       messageEmailsEnabled: true,

@@ -1,14 +1,11 @@
-import type { OrganizationType } from '@/api/generated';
 import { FormSelectField, FormTextField } from '@/components/ui';
 import { membershipFieldLimits } from '@/utils/accountSchemas';
+import { organizationTypeLabels } from '@/utils/organizations';
 
-const ORGANIZATION_TYPE_OPTIONS: { value: OrganizationType; label: string }[] = [
-  { value: 'college', label: 'College or university' },
-  { value: 'school', label: 'School' },
-  { value: 'district', label: 'School district' },
-  { value: 'club', label: 'Club or studio' },
-  { value: 'company', label: 'Company' },
-];
+const ORGANIZATION_TYPE_OPTIONS = Object.entries(organizationTypeLabels).map(([value, label]) => ({
+  value,
+  label,
+}));
 
 /** The fields of `membershipSchema`. Render inside a `Form`. */
 export function MembershipFields() {

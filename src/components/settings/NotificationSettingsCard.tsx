@@ -2,6 +2,7 @@ import type { NotificationSettings } from '@/api/generated';
 import { ListCard, SwitchRow, useToast } from '@/components/ui';
 import { useCurrentUser } from '@/contexts/CurrentUserContext';
 import { useUpdateAccount } from '@/hooks/accounts/useAccountMutations';
+import { usePushPermission } from '@/hooks/tracker/usePushPermission';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { isFamilyRole } from '@/utils/roles';
 
@@ -11,6 +12,7 @@ export function NotificationSettingsCard() {
   const isOnline = useIsOnline();
   const { role, notificationSettings: savedSettings } = useCurrentUser();
   const update = useUpdateAccount();
+  const { requestPermission } = usePushPermission();
   const isFamily = isFamilyRole(role);
 
   // Showing the pending value moves a switch at once, and moves it back if the save fails.
@@ -21,11 +23,12 @@ export function NotificationSettingsCard() {
     return {
       isOn: settings[name],
       isDisabled: !isOnline,
-      onChange: (isOn: boolean) =>
-        update.mutate(
-          { body: { notificationSettings: { ...settings, [name]: isOn } } },
-          { onError: toast.showError },
-        ),
+      onChange(isOn: boolean) {
+        const notificationSettings = { ...settings, [name]: isOn };
+        update.mutate({ body: { notificationSettings } }, { onError: toast.showError });
+        // Without the permission, the reminder arrives by email.
+        if (name === 'remindersEnabled' && isOn) void requestPermission();
+      },
     };
   }
 

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import {
-  confirmEmailChangeMutation,
+  verifyEmailChangeMutation,
   deleteMeMutation,
   deleteProfileMutation,
   startEmailChangeMutation,
@@ -24,8 +24,8 @@ export function useStartEmailChange() {
   return useMutation(startEmailChangeMutation());
 }
 
-export function useConfirmEmailChange() {
-  return useMutation({ ...confirmEmailChangeMutation(), onSuccess: useSetCurrentUser() });
+export function useVerifyEmailChange() {
+  return useMutation({ ...verifyEmailChangeMutation(), onSuccess: useSetCurrentUser() });
 }
 
 interface DeletionCallbacks {

@@ -13,7 +13,7 @@ export function useExports() {
   return useQuery({
     ...listExportsOptions(),
     refetchInterval: ({ state }) =>
-      state.data?.some(({ status }) => status === 'pending') ? POLL_INTERVAL_MS : false,
+      state.data?.items.some(({ status }) => status === 'pending') ? POLL_INTERVAL_MS : false,
   });
 }
 

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { getErrorCode, getErrorMessage } from '@/api/errors';
 import { CodeEntry } from '@/components/auth/CodeEntry';
 import { EmailField } from '@/components/auth/EmailField';
 import { Button, ErrorBanner, Form, ListCard, ListRow, Screen, useToast } from '@/components/ui';
 import { useCurrentUser } from '@/contexts/CurrentUserContext';
-import { useConfirmEmailChange, useStartEmailChange } from '@/hooks/accounts/useAccountMutations';
+import { useVerifyEmailChange, useStartEmailChange } from '@/hooks/accounts/useAccountMutations';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { useZodForm } from '@/hooks/useZodForm';
 import { emailFormSchema } from '@/utils/accountSchemas';
@@ -15,7 +16,7 @@ export function ChangeEmailScreen() {
   const toast = useToast();
   const currentEmail = useCurrentUser().email;
   const startChange = useStartEmailChange();
-  const confirmChange = useConfirmEmailChange();
+  const verifyChange = useVerifyEmailChange();
   const [newEmail, setNewEmail] = useState<string | null>(null);
 
   const form = useZodForm({
@@ -32,7 +33,14 @@ export function ChangeEmailScreen() {
   const { allowLeaving } = useUnsavedChangesGuard(form.dirty);
 
   async function verifyCode(email: string, code: string) {
-    await confirmChange.mutateAsync({ body: { email, code } });
+    try {
+      await verifyChange.mutateAsync({ body: { email, code } });
+    } catch (error) {
+      if (getErrorCode(error) !== 'email_taken') throw error;
+      form.setFieldError('email', getErrorMessage(error));
+      setNewEmail(null);
+      return;
+    }
     toast.showSuccess('Email changed. Use it the next time you sign in.');
     allowLeaving();
     navigation.goBack();

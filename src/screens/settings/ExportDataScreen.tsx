@@ -15,7 +15,7 @@ function listExportSubjects({ role, students }: Me): ExportSubject[] {
       title: role === 'student' ? 'Your data' : `${getFirstName(displayName)}’s profile`,
       contents: PROFILE_CONTENTS,
     }));
-  if (role === 'student' && profileSubjects.length > 0) return profileSubjects;
+  if (role === 'student') return profileSubjects;
 
   const accountSubject = {
     profileId: null,
@@ -45,14 +45,14 @@ export function ExportDataScreen() {
           </SkeletonGroup>
         }
       >
-        {(dataExports) => (
+        {({ items }) => (
           <>
             <Text color="textMuted">Get a copy of what Marquee keeps, packed as one ZIP file.</Text>
             {subjects.map((subject) => (
               <ExportCard
                 key={subject.profileId}
                 subject={subject}
-                latestExport={dataExports.find(({ profileId }) => profileId === subject.profileId)}
+                latestExport={items.find(({ profileId }) => profileId === subject.profileId)}
               />
             ))}
             <Banner
