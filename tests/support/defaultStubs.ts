@@ -1,7 +1,10 @@
 import type { FakeServer } from '@dev/fakeServer';
 
+import { stubProfileRoutes } from './factories/profiles';
+
 /** Gives an empty answer to the routes that the tabs call and the fake server does not implement. */
 export function addDefaultStubs(server: FakeServer): void {
+  stubProfileRoutes(server);
   server.stub('GET /discover/count', () => ({ count: 0, isCapped: false }));
   server.stub('GET /saved-profiles/update-count', () => ({ count: 0 }));
   server.stub('GET /family-invitations', () => ({ items: [] }));

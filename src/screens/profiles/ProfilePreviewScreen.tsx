@@ -11,7 +11,11 @@ export function ProfilePreviewScreen() {
 
   if (!previewQuery.data) {
     return (
-      <PendingScreen title="Preview" query={previewQuery} skeleton={<ProfileViewSkeleton />} />
+      <PendingScreen
+        title="Preview"
+        query={previewQuery}
+        skeleton={<ProfileViewSkeleton isEmbedded />}
+      />
     );
   }
 
