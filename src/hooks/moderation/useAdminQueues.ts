@@ -1,0 +1,35 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+
+import type { MembershipStatus, ReportStatus } from '@/api/generated';
+import {
+  getReportOptions,
+  listMembershipsInfiniteOptions,
+  listReportsInfiniteOptions,
+  listSuspensionsInfiniteOptions,
+} from '@/api/generated/@tanstack/react-query.gen';
+import { cursorPagingOptions } from '@/api/queryOptions';
+
+// None of these queries is persisted: evidence about minors stays off the device.
+
+export function useMemberships(status: MembershipStatus) {
+  return useInfiniteQuery({
+    ...listMembershipsInfiniteOptions({ query: { status } }),
+    ...cursorPagingOptions,
+  });
+}
+
+export function useReports(status: ReportStatus) {
+  return useInfiniteQuery({
+    ...listReportsInfiniteOptions({ query: { status } }),
+    ...cursorPagingOptions,
+  });
+}
+
+export function useSuspensions() {
+  return useInfiniteQuery({ ...listSuspensionsInfiniteOptions(), ...cursorPagingOptions });
+}
+
+export function useReport(reportId: string) {
+  // Uncached, so that each visit is logged by the server and gets fresh media URLs.
+  return useQuery({ ...getReportOptions({ path: { report_id: reportId } }), gcTime: 0 });
+}

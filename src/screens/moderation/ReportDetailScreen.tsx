@@ -1,0 +1,40 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+
+import { ReportedFamilyCard } from '@/components/moderation/ReportedFamilyCard';
+import { ReportedMediaCard } from '@/components/moderation/ReportedMediaCard';
+import { ReportOverview } from '@/components/moderation/ReportOverview';
+import { ResolutionList } from '@/components/moderation/ResolutionList';
+import { QueryState, Screen, SkeletonCard, SkeletonGroup, SkeletonRows } from '@/components/ui';
+import { useReport } from '@/hooks/moderation/useAdminQueues';
+
+export function ReportDetailScreen({ route }: StaticScreenProps<{ reportId: string }>) {
+  const query = useReport(route.params.reportId);
+
+  return (
+    <Screen title="Report" header="back" onRefresh={query.refetch}>
+      <QueryState
+        query={query}
+        skeleton={
+          <SkeletonGroup>
+            <SkeletonRows count={1} />
+            <SkeletonCard lineCount={2} />
+            <SkeletonCard lineCount={4} />
+          </SkeletonGroup>
+        }
+      >
+        {(report) => (
+          <>
+            <ReportOverview report={report} />
+            {report.profile && (
+              <>
+                <ReportedMediaCard reportId={report.id} items={report.profile.media} />
+                <ReportedFamilyCard reportId={report.id} profile={report.profile} />
+              </>
+            )}
+            {report.status === 'open' && <ResolutionList report={report} />}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

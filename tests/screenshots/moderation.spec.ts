@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+
+import { createReport } from '@/api/generated';
+import { buildMembershipReview, buildReport } from '@tests/support/factories/moderation';
+import { getDemoAccount, getProfileId } from '@tests/support/realServer/accounts';
+
+import { expect, test } from './fixtures';
+
+const LONG_NAME = 'Maximiliana Featherstonehaugh-Okonkwo';
+
+function buildPage(items: unknown[]) {
+  return { items, nextCursor: null };
+}
+
+test('account queue', async ({ app, capture }) => {
+  await app.open(getDemoAccount('admin'));
+  await expect(app.getText('Chris Yoon')).toBeVisible();
+  await capture('accounts', { small: true });
+
+  await app.press('Reject Chris Yoon');
+  await app.press('Not on the page');
+  await capture('reject-sheet');
+});
+
+test('a rejected account with long details', async ({ app, capture }) => {
+  const membership = buildMembershipReview({
+    status: 'rejected',
+    displayName: LONG_NAME,
+    email: 'maximiliana.featherstonehaugh@personal.example.com',
+    emailDomainMatches: false,
+    organizationName: 'Northern Lakes Conservatory of Music and Dramatic Arts',
+    rejectionReason: 'We couldn’t find your name on that staff page.',
+  });
+  await app.open(getDemoAccount('admin'));
+  await expect(app.getText('Chris Yoon')).toBeVisible();
+  await app.stubRequests(/^\/admin\/memberships$/, buildPage([membership]));
+  await app.press('Rejected', 'tab');
+  await expect(app.getText('Reason given')).toBeVisible();
+  await capture('accounts-rejected', { small: true });
+});
+
+test('account queue without rows', async ({ app, capture }) => {
+  await app.stubRequests(/^\/admin\/memberships$/, buildPage([]));
+  await app.open(getDemoAccount('admin'));
+  await expect(app.getText('Nobody is waiting')).toBeVisible();
+  await capture('accounts-empty');
+
+  await app.failRequests(/^\/admin\/memberships$/);
+  await app.press('Verified', 'tab');
+  await capture('accounts-error');
+
+  await app.stallRequests(/^\/admin\/memberships$/);
+  await app.press('Rejected', 'tab');
+  await capture('accounts-loading');
+});
+
+test('a reported profile', async ({ app, capture }) => {
+  await createReport({
+    client: getDemoAccount('recruiter').client,
+    body: {
+      id: randomUUID(),
+      targetType: 'profile',
+      targetId: await getProfileId(getDemoAccount('student')),
+      reason: 'The age looks wrong\nHer club lists her in a younger age group.',
+    },
+  });
+  await app.open(getDemoAccount('admin'));
+  await app.openTab('Reports');
+  await expect(app.getText('Her club lists her')).toBeVisible();
+  await capture('reports', { small: true });
+
+  await app.press(/Her club lists her/);
+  await expect(app.getText('Your decision')).toBeVisible();
+  await capture('report-profile', { small: true, tall: true });
+
+  await app.press('Correct birth date');
+  await capture('correct-birth-date');
+  await app.press('Close');
+
+  await app.press(/^Play /);
+  await capture('reported-media');
+});
+
+test('closed reports and suspensions', async ({ app, capture }) => {
+  const reports = [
+    buildReport({ status: 'closed', resolution: 'suspended', subjectName: LONG_NAME }),
+    buildReport({ status: 'closed', resolution: 'dismissed', targetType: 'comment' }),
+  ];
+  const suspension = {
+    id: randomUUID(),
+    displayName: LONG_NAME,
+    role: 'recruiter',
+    suspendedAt: new Date().toISOString(),
+  };
+  await app.stubRequests(/^\/admin\/reports$/, buildPage(reports));
+  await app.stubRequests(/^\/admin\/suspensions$/, buildPage([suspension]));
+  await app.open(getDemoAccount('admin'));
+  await app.openTab('Reports');
+  await app.press('Closed', 'tab');
+  await capture('reports-closed', { small: true });
+
+  await app.press('Suspended', 'tab');
+  await capture('suspensions', { small: true });
+});
