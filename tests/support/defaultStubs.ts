@@ -8,4 +8,15 @@ export function addDefaultStubs(server: FakeServer): void {
   server.stub('GET /discover/count', () => ({ count: 0, isCapped: false }));
   server.stub('GET /saved-profiles/update-count', () => ({ count: 0 }));
   server.stub('GET /family-invitations', () => ({ items: [] }));
+  server.stub('GET /inbox/summary', () => ({
+    unreadMessageCount: 0,
+    pendingRequestCount: 0,
+    latest: null,
+  }));
+  server.stub('GET /threads', () => ({ items: [], nextCursor: null }));
+  server.stub('GET /profiles/:id/contact-status', () => ({
+    state: 'available',
+    requestId: null,
+    cooldownEndsAt: null,
+  }));
 }

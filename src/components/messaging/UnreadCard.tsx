@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+
+import { Avatar, Card, Icon, Text } from '@/components/ui';
+import { useCurrentUser } from '@/contexts/CurrentUserContext';
+import { useInboxSummary } from '@/hooks/messaging/useInbox';
+import { useOpenThread } from '@/hooks/messaging/useOpenThread';
+import { formatCount } from '@/utils/numbers';
+import { joinDetails } from '@/utils/text';
+
+import { getCounterpart, getStudentLabel } from './requestText';
+
+/** Leads to the latest unread thread or unanswered request. Renders nothing without one. */
+export function UnreadCard() {
+  const viewer = useCurrentUser();
+  const openThread = useOpenThread();
+  const { data: summary } = useInboxSummary();
+  if (!summary?.latest) return null;
+
+  const { latest, unreadMessageCount, pendingRequestCount } = summary;
+  const { name } = getCounterpart(latest, viewer);
+  const title =
+    latest.status === 'pending'
+      ? formatCount(pendingRequestCount, 'new contact request')
+      : formatCount(unreadMessageCount, 'unread message');
+
+  return (
+    <Card onPress={() => openThread(latest)}>
+      <View className="flex-row items-center gap-3">
+        <Avatar name={name} />
+        <View className="flex-1">
+          <Text variant="bodyStrong">{title}</Text>
+          <Text variant="caption" color="textMuted" numberOfLines={2}>
+            {joinDetails(getStudentLabel(latest, viewer), name, latest.recruiter?.organizationName)}
+          </Text>
+        </View>
+        <Icon name="chevron-forward" size={18} color="iconMuted" />
+      </View>
+    </Card>
+  );
+}

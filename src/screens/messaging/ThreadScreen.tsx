@@ -1,0 +1,66 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+
+import { getErrorStatus } from '@/api/errors';
+import { CounterpartSummary } from '@/components/messaging/CounterpartSummary';
+import { MessageList } from '@/components/messaging/MessageList';
+import { getCounterpart } from '@/components/messaging/requestText';
+import { ThreadFooter } from '@/components/messaging/ThreadFooter';
+import { ThreadMenu } from '@/components/messaging/ThreadMenu';
+import { ThreadReaders } from '@/components/messaging/ThreadReaders';
+import { ThreadSkeleton } from '@/components/messaging/ThreadSkeleton';
+import { EmptyState, QueryState, Screen } from '@/components/ui';
+import { useCurrentUser } from '@/contexts/CurrentUserContext';
+import { useMarkThreadRead, useMessages, useRequest } from '@/hooks/messaging/useThread';
+
+function UnavailableThread() {
+  const navigation = useNavigation();
+  return (
+    <Screen header="back" title="Conversation">
+      <EmptyState
+        icon="eye-off"
+        title="This conversation isn’t available"
+        message="The profile may be private now, or no longer on Marquee."
+        actionLabel="Back to Inbox"
+        onAction={() => navigation.navigate('Tabs', { screen: 'Inbox' }, { pop: true })}
+      />
+    </Screen>
+  );
+}
+
+export function ThreadScreen({ route }: StaticScreenProps<{ requestId: string }>) {
+  const { requestId } = route.params;
+  const viewer = useCurrentUser();
+  const requestQuery = useRequest(requestId);
+  const messagesQuery = useMessages(requestId);
+  useMarkThreadRead(requestId, messagesQuery.data);
+
+  // Checked before the cached data, which must disappear together with the profile.
+  if (getErrorStatus(requestQuery.error) === 404) return <UnavailableThread />;
+
+  const request = requestQuery.data;
+  const contentQuery = {
+    data: messagesQuery.data && request,
+    error: requestQuery.error ?? messagesQuery.error,
+    refetch: () => Promise.all([requestQuery.refetch(), messagesQuery.refetch()]),
+  };
+
+  return (
+    <Screen
+      key={requestId}
+      header="back"
+      layout="fixed"
+      title="Conversation"
+      headerContent={
+        request && <CounterpartSummary counterpart={getCounterpart(request, viewer)} />
+      }
+      headerRight={request && <ThreadMenu request={request} />}
+      footer={contentQuery.data && <ThreadFooter request={contentQuery.data} />}
+      offlineMessage="You’re offline. Messages can be sent when you reconnect."
+    >
+      {request && <ThreadReaders request={request} />}
+      <QueryState query={contentQuery} skeleton={<ThreadSkeleton />}>
+        {(loadedRequest) => <MessageList request={loadedRequest} query={messagesQuery} />}
+      </QueryState>
+    </Screen>
+  );
+}

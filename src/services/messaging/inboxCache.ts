@@ -1,0 +1,58 @@
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+
+import type {
+  ContactRequestResponse,
+  ListMessagesResponse,
+  MessageResponse,
+} from '@/api/generated';
+import {
+  getRequestQueryKey,
+  listMessagesInfiniteQueryKey,
+} from '@/api/generated/@tanstack/react-query.gen';
+
+const REQUEST_OPERATIONS = [
+  'getInboxSummary',
+  'listThreads',
+  'listRequests',
+  'getRequest',
+  'getContactStatus',
+  'listBlocks',
+];
+
+/** Refetches everything that describes requests, which is all but the messages themselves. */
+export async function invalidateRequests(queryClient: QueryClient): Promise<void> {
+  await Promise.all(
+    REQUEST_OPERATIONS.map((_id) => queryClient.invalidateQueries({ queryKey: [{ _id }] })),
+  );
+}
+
+/** Refetches the messages of one thread, or of all threads when `requestId` is null. */
+export async function invalidateMessages(
+  queryClient: QueryClient,
+  requestId: string | null,
+): Promise<void> {
+  const queryKey = requestId
+    ? listMessagesInfiniteQueryKey({ path: { request_id: requestId } })
+    : [{ _id: 'listMessages' }];
+  // Invalidation alone keeps a first fetch that is in flight, and that may predate the message.
+  if (requestId) await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
+export function storeRequest(queryClient: QueryClient, request: ContactRequestResponse): void {
+  queryClient.setQueryData(getRequestQueryKey({ path: { request_id: request.id } }), request);
+}
+
+/** Adds `message` to its thread, unless a refetch has already brought it. */
+export function storeSentMessage(queryClient: QueryClient, message: MessageResponse): void {
+  queryClient.setQueryData<InfiniteData<ListMessagesResponse>>(
+    listMessagesInfiniteQueryKey({ path: { request_id: message.requestId } }),
+    (data) => {
+      if (!data) return data;
+      const [newestPage, ...olderPages] = data.pages;
+      if ((newestPage.items.at(0)?.sequence ?? 0) >= message.sequence) return data;
+      const page = { ...newestPage, items: [message, ...newestPage.items] };
+      return { ...data, pages: [page, ...olderPages] };
+    },
+  );
+}
