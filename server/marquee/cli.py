@@ -31,6 +31,8 @@ def run_api(
         workers=workers,
         forwarded_allow_ips=trusted_proxies,
         ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
+        # Events are a few ids long, and compression state costs memory for every socket.
+        ws_per_message_deflate=False,
         log_config=None,
         access_log=False,
     )

@@ -37,6 +37,7 @@ PUBLIC_ROUTERS = [
     messaging.public_router,
     programs.public_router,
     outreach.public_router,
+    moderation.public_router,
     notifications.public_router,
 ]
 AUTHENTICATED_ROUTERS = [

@@ -7,7 +7,9 @@ from uuid import uuid4
 from marquee.access.age import get_latest_birth_date
 from marquee.access.caller import encode_token
 from marquee.core.clock import get_now, get_today
+from marquee.media.files import ItemFiles, MediaVariant, get_variant_path
 from marquee.models.families import ParentLink
+from marquee.models.media import MediaItem, MediaKind, MediaStatus
 from marquee.models.messaging import Block, ContactRequest, RequestStatus
 from marquee.models.organizations import (
     Membership,
@@ -117,6 +119,20 @@ class Factory:
 
     def create_admin(self):
         return self.create_user(Role.ADMIN)
+
+    def create_ready_image(self, profile):
+        item = MediaItem(
+            profile_id=profile.id,
+            kind=MediaKind.IMAGE,
+            title="Team photo",
+            storage_key=uuid4().hex,
+            size_bytes=1,
+            status=MediaStatus.READY,
+        )
+        ItemFiles.from_item(item).directory.mkdir(parents=True)
+        for variant in MediaVariant:
+            get_variant_path(item, variant).write_bytes(b"image")
+        return self.add_row(item)
 
     def create_block(self, recruiter, profile):
         return self.add_row(Block(recruiter_id=recruiter.user.id, profile_id=profile.id))

@@ -7,8 +7,10 @@ from sqlalchemy import ColumnElement, exists, false, literal_column
 
 from marquee.access.age import ADULT_AGE, CONSENT_AGE, get_latest_birth_date
 from marquee.access.caller import Caller
+from marquee.core.clock import get_now
 from marquee.models.families import ParentLink
 from marquee.models.messaging import Block
+from marquee.models.outreach import ShareLink
 from marquee.models.profiles import StudentProfile, Visibility
 from marquee.models.programs import RosterEntry
 from marquee.models.users import Role
@@ -117,6 +119,21 @@ def build_recruiter_condition(recruiter_id: UUID | ColumnElement[UUID]) -> Condi
     """Profiles that a verified recruiter sees."""
     is_blocked = build_profile_row_condition(Block, Block.recruiter_id == recruiter_id)
     return build_discoverable_condition() & ~is_blocked
+
+
+def build_share_link_condition() -> Condition:
+    """Joined with ShareLink: the link's holder sees the profile."""
+    # A parent linked later was never told about the link.
+    has_informed_parent = build_profile_row_condition(
+        ParentLink, ParentLink.created_at <= ShareLink.created_at
+    )
+    return (
+        IS_LISTED
+        & (ShareLink.visibility_version == StudentProfile.visibility_version)
+        & (ShareLink.expires_at > get_now())
+        & build_age_condition(CONSENT_AGE)
+        & (build_age_condition(ADULT_AGE) | has_informed_parent)
+    )
 
 
 def build_view_condition(caller: Caller) -> Condition:

@@ -1,8 +1,9 @@
 """Loads one profile under the access policy. A hidden profile is a 404."""
 
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
-from sqlalchemy import select, union
+from sqlalchemy import CompoundSelect, select, union
 from sqlalchemy.orm import Session
 
 from marquee.access import policy
@@ -68,9 +69,14 @@ def resolve_profile_id(session: Session, caller: Caller, profile_id: UUID | None
 
 def list_family_users(session: Session, profile_id: UUID) -> list[User]:
     """The student's account, if any, and the linked parents."""
-    user_ids = union(
+    user_ids: CompoundSelect[UUID | None] = union(
         select(StudentProfile.user_id).where(StudentProfile.id == profile_id),
         select(ParentLink.parent_user_id).where(ParentLink.profile_id == profile_id),
     )
     statement = select(User).where(User.id.in_(user_ids), User.status == UserStatus.ACTIVE)
     return list(session.scalars(statement.order_by(User.created_at, User.id)))
+
+
+def get_family_time_zone(session: Session, profile_id: UUID) -> ZoneInfo:
+    users = list_family_users(session, profile_id)
+    return ZoneInfo(users[0].time_zone if users else "UTC")

@@ -15,7 +15,6 @@ from marquee.accounts.schemas import (
     NotificationSettings,
     SetupStep,
 )
-from marquee.core.settings import get_settings
 from marquee.models.organizations import Membership, Organization
 from marquee.models.profiles import StudentProfile
 from marquee.models.users import Role, User
@@ -89,5 +88,4 @@ def build_me(session: Session, caller: Caller) -> Me:
         membership=None if is_family else find_membership(session, caller),
         students=students,
         notification_settings=NotificationSettings.model_validate(user),
-        support_email=get_settings().support_email,
     )

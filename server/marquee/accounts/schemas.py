@@ -75,7 +75,6 @@ class Me(ApiModel):
     membership: MembershipSummary | None
     students: list[ManagedStudent]
     notification_settings: NotificationSettings
-    support_email: str
 
 
 class SignInResult(ApiModel):

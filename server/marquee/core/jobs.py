@@ -21,6 +21,11 @@ logger = structlog.get_logger()
 celery_app = Celery("marquee")
 celery_app.conf.update(
     task_default_queue=DEFAULT_QUEUE,
+    task_routes={
+        "marquee.accounts.jobs.build_export": {"queue": FILES_QUEUE},
+        "marquee.accounts.jobs.erase_deleted_data": {"queue": FILES_QUEUE},
+        "marquee.media.jobs.process_media_item": {"queue": FILES_QUEUE},
+    },
     task_acks_late=True,
     task_ignore_result=True,
     task_publish_retry=False,
@@ -32,7 +37,7 @@ celery_app.conf.update(
 
 
 def configure_broker(settings: Settings) -> None:
-    celery_app.conf.broker_url = settings.celery_broker_url
+    celery_app.conf.update(broker_url=settings.celery_broker_url)
 
 
 def schedule_job(job: "Task[Any, Any]", schedule: timedelta | crontab) -> None:

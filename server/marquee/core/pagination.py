@@ -28,7 +28,8 @@ class Page(ApiModel, Generic[Item]):
 @cache
 def get_cursor_adapter(value_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, ...]]:
     item_types = tuple(StoredText if item is str else item for item in value_types)
-    return TypeAdapter(GenericAlias(tuple, item_types))
+    cursor_type: Any = GenericAlias(tuple, item_types)
+    return TypeAdapter(cursor_type)
 
 
 def encode_cursor(values: Sequence[Any]) -> str:

@@ -35,9 +35,9 @@ class User(Base):
     __table_args__ = (
         # A deleted account releases its email at once, so the address can sign up again.
         Index("uq_users_email", "email", unique=True, postgresql_where=text("status <> 'deleted'")),
-        Index("ix_users_deleted_at", "deleted_at", postgresql_where=text("deleted_at IS NOT NULL")),
+        Index(None, "deleted_at", postgresql_where=text("deleted_at IS NOT NULL")),
         Index("ix_users_without_role", "created_at", postgresql_where=text("role IS NULL")),
-        Index("ix_users_suspended", "created_at", postgresql_where=text("status = 'suspended'")),
+        Index(None, "suspended_at", postgresql_where=text("suspended_at IS NOT NULL")),
     )
 
     id: Mapped[PrimaryKey]
@@ -53,6 +53,7 @@ class User(Base):
     request_emails_enabled: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[CreationTime]
     last_active_at: Mapped[CreationTime]
+    suspended_at: Mapped[datetime | None]
     deleted_at: Mapped[datetime | None]
 
 

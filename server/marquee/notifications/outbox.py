@@ -31,5 +31,9 @@ def queue_email(session: Session, recipient: str, content: EmailContent) -> UUID
     return queue_emails(session, [(recipient, content)], is_bulk=False)[0]
 
 
-def cancel_emails(session: Session, recipient: str) -> None:
+def cancel_queued_emails(session: Session, email_ids: Sequence[UUID]) -> None:
+    session.execute(delete(OutboxEmail).where(OutboxEmail.id.in_(email_ids)))
+
+
+def cancel_emails_to(session: Session, recipient: str) -> None:
     session.execute(delete(OutboxEmail).where(OutboxEmail.recipient == recipient))
