@@ -64,8 +64,6 @@ export function OptionSelector<Value extends string | number>({
       }}
       closeOnChange={false}
       onModalClose={onClose}
-      // This option remounts the list on each render, which would blur the search field.
-      backdropPressToClose={!isSearchable}
       listItemAccessible
       cancelButtonAccessible
       cancelText="Cancel"

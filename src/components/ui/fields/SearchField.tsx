@@ -3,7 +3,7 @@ import { TextField, type TextFieldProps } from './TextField';
 
 interface SearchFieldProps extends Pick<
   TextFieldProps,
-  'value' | 'onChangeText' | 'maxLength' | 'hint' | 'className'
+  'value' | 'onChangeText' | 'maxLength' | 'hint' | 'autoFocus' | 'className'
 > {
   /** Also the accessible name. */
   placeholder: string;
