@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ComponentType, ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Role } from '@/api/generated';
 import type { IconName } from '@/components/ui';
@@ -28,6 +29,8 @@ import type { TabParamList } from './types';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
+/** The default of 49 clips the labels, because Poppins has a tall line box. */
+const TAB_BAR_HEIGHT = 60;
 const MAX_BADGE_COUNT = 99;
 
 function getTabOptions(icon: IconName, badgeCount = 0) {
@@ -40,9 +43,13 @@ function getTabOptions(icon: IconName, badgeCount = 0) {
 }
 
 function TabsWithSettings({ children }: { children: ReactNode }) {
+  const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
-      screenOptions={tabBarOptions}
+      screenOptions={{
+        ...tabBarOptions,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 3 },
+      }}
       screenListeners={{ tabPress: () => playSelectionHaptic() }}
     >
       {children}

@@ -13,7 +13,7 @@ describe('resolveLink', () => {
     'https://marquee.example.com/invitations/AB12',
     'exp://192.168.1.5:8081/--/invitations/AB12',
   ])('resolves %s', (url) => {
-    expect(resolveLink(url)).toEqual({ name: 'AcceptInvitation', params: { code: 'AB12' } });
+    expect(resolveLink(url)).toEqual({ name: 'InvitationLink', params: { code: 'AB12' } });
   });
 
   it.each(['marquee://', 'marquee://unknown/path', 'marquee://invitations/%E0%A4%A'])(

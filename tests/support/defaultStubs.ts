@@ -1,10 +1,12 @@
 import type { FakeServer } from '@dev/fakeServer';
 
 import { stubProfileRoutes } from './factories/profiles';
+import { stubProgramRoutes } from './factories/programs';
 
 /** Gives an empty answer to the routes that the tabs call and the fake server does not implement. */
 export function addDefaultStubs(server: FakeServer): void {
   stubProfileRoutes(server);
+  stubProgramRoutes(server);
   server.stub('GET /discover/count', () => ({ count: 0, isCapped: false }));
   server.stub('GET /saved-profiles/update-count', () => ({ count: 0 }));
   server.stub('GET /family-invitations', () => ({ items: [] }));

@@ -37,7 +37,7 @@ export function VerificationNotice() {
           icon="alert-circle"
           iconColor="danger"
           title="We couldn’t verify you yet"
-          message="Update your details and we’ll take another look."
+          message="Update your details and we’ll look again."
         />
       ) : (
         <EmptyState

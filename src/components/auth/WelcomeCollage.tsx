@@ -1,7 +1,8 @@
-import { View } from 'react-native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
 
-import { GradientTile, Icon, PosterScrim, type IconName } from '@/components/ui';
-import type { GradientName } from '@/theme';
+import { GradientTile, Icon, type IconName } from '@/components/ui';
+import { colors, type GradientName } from '@/theme';
 
 const TILE_ROWS: { icon: IconName; gradient: GradientName }[][] = [
   [
@@ -43,7 +44,11 @@ export function WelcomeCollage() {
           </View>
         ))}
       </View>
-      <PosterScrim />
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0.55, 0.97]}
+        style={StyleSheet.absoluteFill}
+      />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,10 +13,13 @@ import { emailFormSchema } from '@/utils/accountSchemas';
 
 /** Keeps the submit button above the keyboard along with the field. */
 const KEYBOARD_CLEARANCE = 110;
+/** Below this width the headline would break into three lines. */
+const NARROW_SCREEN_WIDTH = 360;
 
 export function WelcomeScreen() {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const { width: windowWidth } = useWindowDimensions();
   const { hasExpired } = useSession();
   const sendCode = useSendSignInCode();
 
@@ -37,9 +40,9 @@ export function WelcomeScreen() {
       contentContainerStyle={{ flexGrow: 1, paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
       <WelcomeCollage />
-      <View className="gap-3 px-6 pb-1">
+      <View className="gap-3 px-6 pb-4">
         <Logo />
-        <Text role="heading" variant="display">
+        <Text role="heading" variant={windowWidth < NARROW_SCREEN_WIDTH ? 'title' : 'display'}>
           Get seen for{'\n'}what you do best.
         </Text>
         <Text color="textMuted">
@@ -55,7 +58,7 @@ export function WelcomeScreen() {
           <Button label="Email me a code" isLoading={form.isSubmitting} onPress={form.submitForm} />
         </Form>
 
-        <View className="items-center">
+        <View className="items-center gap-1">
           <Text variant="caption" color="textMuted" align="center">
             Private until you choose to be found.
           </Text>

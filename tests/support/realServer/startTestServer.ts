@@ -1,16 +1,19 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createWriteStream } from 'node:fs';
 import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
 
 import { signInThroughApi } from './signIn';
 import { DEMO_ACCOUNT_NAMES, type ServerUrls } from './testServer';
 
+const LOG_FILE = 'test-server.log';
+
 async function readServerUrls(output: Readable): Promise<ServerUrls> {
   for await (const line of createInterface(output)) {
     if (line.startsWith('{"apiUrl"')) return JSON.parse(line);
   }
-  throw new Error('`python -m dev disposable` exited before it printed its URLs.');
+  throw new Error(`The test server exited before it printed its URLs. See ${LOG_FILE}.`);
 }
 
 async function signInDemoAccounts(urls: ServerUrls) {
@@ -30,9 +33,8 @@ async function signInDemoAccounts(urls: ServerUrls) {
 export async function startTestServer(): Promise<() => Promise<void>> {
   if (process.env.TEST_SERVER) return async () => undefined;
 
-  const child = spawn('poetry', ['-C', 'server', 'run', 'python', '-m', 'dev', 'disposable'], {
-    stdio: ['pipe', 'pipe', 'inherit'],
-  });
+  const child = spawn('poetry', ['-C', 'server', 'run', 'python', '-m', 'dev', 'disposable']);
+  child.stderr.pipe(createWriteStream(LOG_FILE, { flags: 'a' }));
   const exit = once(child, 'exit');
   const urls = await readServerUrls(child.stdout);
   const demoCredentials = await signInDemoAccounts(urls);
