@@ -15,7 +15,8 @@ class NewComment(RequestModel):
 class CommentResponse(ApiModel):
     id: UUID
     organization_name: str
-    # Null once the leader's account is deleted.
+    # Both are null once the leader's account is deleted.
+    leader_id: UUID | None
     leader_name: str | None
     # Null once the leader's account is deleted or an admin removes the comment.
     body: str | None

@@ -10,7 +10,6 @@ from sqlalchemy import (
     Text,
     any_,
     case,
-    delete,
     exists,
     func,
     insert,
@@ -29,7 +28,7 @@ from marquee.models.discovery import fold_accents
 from marquee.models.notifications import EmailStatus, OutboxEmail
 from marquee.models.organizations import Organization
 from marquee.models.programs import Recipient, RosterInvitation
-from marquee.notifications.outbox import queue_emails
+from marquee.notifications.outbox import cancel_queued_emails, queue_emails
 from marquee.programs.emails import build_roster_email
 from marquee.programs.errors import AlreadyInvitedError, RosterInvitationLimitError
 from marquee.programs.import_schemas import RosterRowInput
@@ -182,6 +181,7 @@ def resend_invitation(
     if find_invited_keys(session, organization_id, [row], excluded_invitation_id=invitation.id):
         field = "email" if row.email else "name"
         raise AlreadyInvitedError(f"Another invitation has the same {field}", field=field)
+    cancel_invitation_email(session, invitation)
     [columns] = send_invitations(session, organization, [row])
     session.execute(
         update(RosterInvitation).where(RosterInvitation.id == invitation.id).values(columns)
@@ -190,4 +190,11 @@ def resend_invitation(
 
 def withdraw_invitation(session: Session, organization_id: UUID, invitation_id: UUID) -> None:
     invitation = load_unaccepted_invitation(session, organization_id, invitation_id)
-    session.execute(delete(RosterInvitation).where(RosterInvitation.id == invitation.id))
+    cancel_invitation_email(session, invitation)
+    session.delete(invitation)
+
+
+def cancel_invitation_email(session: Session, invitation: RosterInvitation) -> None:
+    """After a large import, an email can wait in the outbox for minutes."""
+    if invitation.outbox_email_id is not None:
+        cancel_queued_emails(session, [invitation.outbox_email_id])

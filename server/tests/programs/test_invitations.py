@@ -90,6 +90,12 @@ def test_uncorrected_file_does_not_invite_the_old_address_again(
     assert import_rows(LEE_ROW).json()["invitedCount"] == 0
 
 
+def test_withdraw_cancels_an_undelivered_email(client, leader, lee_url, read_emails):
+    client.delete(lee_url, headers=leader.headers)
+
+    assert read_emails() == []
+
+
 def test_withdraw_removes_the_invitation(client, leader, lee_url, list_invitations):
     client.delete(lee_url, headers=leader.headers)
 

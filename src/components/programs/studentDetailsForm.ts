@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import type { ImportRow } from '@/api/generated';
+import { zRosterRowInput } from '@/api/generated/zod.gen';
+import { emailSchema } from '@/utils/accountSchemas';
+
+const { name, gradYear, birthDate, team } = zRosterRowInput.shape;
+
+const optionalEmailSchema = z
+  .string()
+  .transform((text) => text.trim() || null)
+  .pipe(emailSchema.nullable());
+
+export const MAX_ROSTER_TEXT_LENGTH = name.maxLength ?? undefined;
+
+export const teamSchema = z
+  .string()
+  .transform((text): string | null | undefined => text.trim() || null)
+  .pipe(team);
+
+/** Checks each value's format. The server decides who may be mailed and what is a duplicate. */
+export const studentDetailsSchema = z.object({
+  name: z.string().trim().min(1, 'Enter the student’s name.').pipe(name),
+  email: optionalEmailSchema,
+  parentEmail: optionalEmailSchema,
+  birthDate,
+  gradYear,
+  discipline: z.string('Choose a sport or art.'),
+  team: teamSchema,
+});
+
+export type StudentDetails = Pick<ImportRow, keyof z.input<typeof studentDetailsSchema>>;
+
+export function buildFormValues(student: StudentDetails) {
+  return {
+    name: student.name,
+    email: student.email ?? '',
+    parentEmail: student.parentEmail ?? '',
+    birthDate: student.birthDate,
+    gradYear: student.gradYear,
+    discipline: student.discipline,
+    team: student.team ?? '',
+  };
+}

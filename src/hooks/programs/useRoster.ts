@@ -1,0 +1,71 @@
+import { useFocusEffect } from '@react-navigation/native';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import { removeRosterStudent, updateRosterStudent, type ExportRosterData } from '@/api/generated';
+import {
+  getRosterStudentOptions,
+  getRosterSummaryOptions,
+  listRosterStudentsInfiniteOptions,
+} from '@/api/generated/@tanstack/react-query.gen';
+import { cursorPagingOptions } from '@/api/queryOptions';
+import { useLiveEvent } from '@/hooks/messaging/useLiveEvent';
+
+import { PROGRAMS_QUERY_KEY, useRefreshPrograms } from './useRefreshPrograms';
+
+export type RosterQuery = NonNullable<ExportRosterData['query']>;
+
+export function useRosterSummary() {
+  return useQuery(getRosterSummaryOptions());
+}
+
+export function useRosterStudents(query: RosterQuery) {
+  return useInfiniteQuery({
+    ...listRosterStudentsInfiniteOptions({ query }),
+    ...cursorPagingOptions,
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** A tab stays mounted, so it needs its own triggers to notice what students have done. */
+export function useRosterSync(): void {
+  const queryClient = useQueryClient();
+  const refreshPrograms = useRefreshPrograms();
+  useLiveEvent('profile_hidden', () => void refreshPrograms());
+  useFocusEffect(
+    useCallback(() => {
+      const filters = { queryKey: PROGRAMS_QUERY_KEY, type: 'active', stale: true } as const;
+      void queryClient.refetchQueries(filters, { cancelRefetch: false });
+    }, [queryClient]),
+  );
+}
+
+export function useRosterStudent(profileId: string) {
+  return useQuery(getRosterStudentOptions({ path: { profile_id: profileId } }));
+}
+
+export function useSetTeam(profileId: string) {
+  return useMutation({
+    mutationFn: (team: string | null) =>
+      updateRosterStudent({ path: { profile_id: profileId }, body: { team } }),
+    onSuccess: useRefreshPrograms(),
+  });
+}
+
+/** `onRemoved` runs before the refetch, in which the student's own query is a 404. */
+export function useRemoveStudent(profileId: string, { onRemoved }: { onRemoved: () => void }) {
+  const refreshPrograms = useRefreshPrograms();
+  return useMutation({
+    mutationFn: () => removeRosterStudent({ path: { profile_id: profileId } }),
+    onSuccess() {
+      onRemoved();
+      void refreshPrograms();
+    },
+  });
+}
