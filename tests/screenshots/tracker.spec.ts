@@ -23,7 +23,7 @@ test('student', async ({ app, capture }) => {
 
 test('parent', async ({ app, capture }) => {
   await app.open(getDemoAccount('parent'));
-  await app.press(/Leo/);
+  await app.press(/Leo/, 'tab');
   await expect(app.getText('Up next')).toBeVisible();
   await capture('home-parent', { small: true });
 
@@ -60,7 +60,7 @@ test('offline', async ({ app, capture }) => {
   await app.press(firstTask.title, 'checkbox');
   await capture('home-offline-undo');
 
-  await app.press('Nice, that’s done.');
+  await app.getText('Nice, that’s done.').click();
   await app.openTab('Tracker');
   await capture('tracker-offline');
 

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { Linking, View } from 'react-native';
 
 import type { TaskResponse } from '@/api/generated';
 import { Card, Checkbox, ListCard, ListRow, StatusTag, Text, useToast } from '@/components/ui';
+import { useOpenSection } from '@/hooks/profiles/useOpenSection';
 import { useForegroundTime } from '@/hooks/tracker/useForegroundTime';
 import { isDone } from '@/services/tracker/taskLists';
 
@@ -44,13 +44,8 @@ export function TaskOverview({ task, canEdit }: { task: TaskResponse; canEdit: b
 }
 
 function TaskLinks({ task: { section, linkLabel, linkUrl } }: { task: TaskResponse }) {
-  const navigation = useNavigation();
+  const openSection = useOpenSection();
   const toast = useToast();
-
-  function openSection(name: NonNullable<TaskResponse['section']>) {
-    if (name === 'media') navigation.navigate('Media');
-    else navigation.navigate('ProfileSection', { section: name });
-  }
 
   function openLink(url: string) {
     Linking.openURL(url).catch(() => toast.showError('That page couldn’t be opened.'));

@@ -5,6 +5,8 @@ import { StudentSwitcher } from '@/components/families/StudentSwitcher';
 import { UnreadCard } from '@/components/messaging/UnreadCard';
 import { CompletenessCard } from '@/components/profiles/CompletenessCard';
 import { VisibilityChip } from '@/components/profiles/VisibilityChip';
+import { LeaderCommentsCard } from '@/components/programs/LeaderCommentsCard';
+import { ProgramInvitationsCard } from '@/components/programs/ProgramInvitationsCard';
 import { ReminderPromptCard } from '@/components/tracker/ReminderPromptCard';
 import { UpNextCard } from '@/components/tracker/UpNextCard';
 import { Screen } from '@/components/ui';
@@ -37,10 +39,12 @@ export function HomeScreen() {
     >
       <StudentSwitcher />
       <FamilyInvitationsCard />
+      <ProgramInvitationsCard />
       <CompletenessCard profileId={profileId} />
       <UpNextCard />
       <UnreadCard />
       <ReminderPromptCard />
+      <LeaderCommentsCard profileId={profileId} />
     </Screen>
   );
 }

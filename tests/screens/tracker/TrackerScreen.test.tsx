@@ -5,6 +5,7 @@ import { Checkbox } from '@/components/ui/fields/Checkbox';
 import { buildTask } from '@tests/support/factories/tasks';
 import { buildManagedStudent, buildParent } from '@tests/support/factories/users';
 import { fillField, openTab, pickDate, press } from '@tests/support/interactions';
+import { createFakeServer } from '@tests/support/renderApp';
 
 import { listCheckboxLabels, renderWithTasks } from './support';
 
@@ -64,6 +65,20 @@ test('shows tasks completed on earlier days only on request', async () => {
   await press('Show all 2 in Prepare');
 
   await waitFor(() => expect(listCheckboxLabels()).toEqual(['Open', 'Finished']));
+});
+
+test('recovers from a failed load with Retry', async () => {
+  const server = createFakeServer();
+  server.stubError('GET /tasks', 500, 'internal_error');
+  await renderWithTasks({ server });
+  await openTab('Tracker');
+  await screen.findByRole('heading', { name: 'Tracker' });
+  await screen.findByRole('button', { name: 'Retry' });
+  server.removeStub('GET /tasks');
+
+  await press('Retry');
+
+  expect(await screen.findByText('Cut a reel')).toBeOnTheScreen();
 });
 
 test('adds a custom task', async () => {
