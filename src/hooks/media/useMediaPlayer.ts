@@ -12,11 +12,12 @@ export function useMediaPlayer(url: string) {
     newPlayer.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SECONDS;
   });
   const { status } = useEvent(player, 'statusChange', { status: player.status });
+  const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: player.playing });
 
   useEffect(() => player.play(), [player]);
   useEffect(() => {
     if (!isFocused) player.pause();
   }, [isFocused, player]);
 
-  return { player, status };
+  return { player, status, isPlaying };
 }

@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { getMediaOptions } from '@/api/generated/@tanstack/react-query.gen';
 
@@ -7,9 +7,9 @@ import { getMediaOptions } from '@/api/generated/@tanstack/react-query.gen';
  * a new URL in the middle of playback would restart the player.
  */
 export function usePlayableMedia(mediaId: string) {
-  const queryClient = useQueryClient();
-  const options = getMediaOptions({ path: { media_id: mediaId } });
-  const query = useQuery({ ...options, staleTime: Infinity, gcTime: 0 });
-
-  return { query, reload: () => queryClient.resetQueries({ queryKey: options.queryKey }) };
+  return useQuery({
+    ...getMediaOptions({ path: { media_id: mediaId } }),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
 }

@@ -1,27 +1,15 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ComponentType } from 'react';
 
 import { resolveApiUrl } from '@/api/client';
-import type { MediaKind, MediaResponse } from '@/api/generated';
-import { AudioViewer } from '@/components/media/viewers/AudioViewer';
-import { DocumentViewer } from '@/components/media/viewers/DocumentViewer';
-import { ImageViewer } from '@/components/media/viewers/ImageViewer';
-import { VideoViewer } from '@/components/media/viewers/VideoViewer';
-import type { ViewerProps } from '@/components/media/viewers/viewerProps';
+import type { MediaResponse } from '@/api/generated';
+import { VIEWERS } from '@/components/media/viewers/viewersByKind';
 import { ViewerSpinner } from '@/components/media/viewers/ViewerSpinner';
 import { QueryState, Screen } from '@/components/ui';
 import { usePlayableMedia } from '@/hooks/media/usePlayableMedia';
 
-const VIEWERS: Record<MediaKind, ComponentType<ViewerProps>> = {
-  video: VideoViewer,
-  audio: AudioViewer,
-  image: ImageViewer,
-  document: DocumentViewer,
-};
-
 export function MediaViewerScreen({ route }: StaticScreenProps<{ item: MediaResponse }>) {
   const { id, kind, title } = route.params.item;
-  const { query, reload } = usePlayableMedia(id);
+  const query = usePlayableMedia(id);
   const Viewer = VIEWERS[kind];
 
   return (
@@ -33,7 +21,12 @@ export function MediaViewerScreen({ route }: StaticScreenProps<{ item: MediaResp
       >
         {(item) =>
           item.streamUrl && (
-            <Viewer item={item} url={resolveApiUrl(item.streamUrl)} onRetry={reload} />
+            <Viewer
+              key={query.dataUpdatedAt}
+              item={item}
+              url={resolveApiUrl(item.streamUrl)}
+              onRetry={query.refetch}
+            />
           )
         }
       </QueryState>

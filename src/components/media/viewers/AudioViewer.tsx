@@ -1,4 +1,4 @@
-import { useEvent, useEventListener } from 'expo';
+import { useEventListener } from 'expo';
 import { VideoView } from 'expo-video';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -14,8 +14,7 @@ import type { ViewerProps } from './viewerProps';
 const SKIP_SECONDS = 10;
 
 export function AudioViewer({ item, url, onRetry }: ViewerProps) {
-  const { player, status } = useMediaPlayer(url);
-  const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: player.playing });
+  const { player, status, isPlaying } = useMediaPlayer(url);
   const [elapsedSeconds, setElapsedSeconds] = useState(0);
   const durationSeconds = item.durationSec ?? 0;
 
