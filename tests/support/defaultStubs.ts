@@ -1,5 +1,6 @@
 import type { FakeServer } from '@dev/fakeServer';
 
+import { stubOutreachRoutes } from './factories/outreach';
 import { stubProfileRoutes } from './factories/profiles';
 import { stubProgramRoutes } from './factories/programs';
 
@@ -7,6 +8,7 @@ import { stubProgramRoutes } from './factories/programs';
 export function addDefaultStubs(server: FakeServer): void {
   stubProfileRoutes(server);
   stubProgramRoutes(server);
+  stubOutreachRoutes(server);
   server.stub('GET /discover/count', () => ({ count: 0, isCapped: false }));
   server.stub('GET /saved-profiles/update-count', () => ({ count: 0 }));
   server.stub('GET /family-invitations', () => ({ items: [] }));
