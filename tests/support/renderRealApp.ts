@@ -5,6 +5,7 @@ import type { Adapters } from '@/adapters';
 
 import { mountApp, type TestApp } from './mountApp';
 import type { Account } from './realServer/accounts';
+import { httpAgent } from './realServer/signIn';
 import { getTestServer } from './realServer/testServer';
 
 interface RenderOptions {
@@ -17,7 +18,7 @@ interface RenderOptions {
 export function renderRealApp({ account, adapters }: RenderOptions = {}): Promise<TestApp> {
   return mountApp({
     apiUrl: getTestServer().apiUrl,
-    transport: getAdapter('http'),
+    transport: (config) => getAdapter('http')({ ...config, httpAgent }),
     credentials: account?.credentials ?? null,
     adapters: {
       createSocket: (url) => new NodeWebSocket(url) as unknown as WebSocket,

@@ -1,8 +1,7 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { GradientTile, Icon, type IconName } from '@/components/ui';
-import { colors, type GradientName } from '@/theme';
+import { GradientTile, Icon, PosterScrim, type IconName } from '@/components/ui';
+import type { GradientName } from '@/theme';
 
 const TILE_ROWS: { icon: IconName; gradient: GradientName }[][] = [
   [
@@ -44,11 +43,7 @@ export function WelcomeCollage() {
           </View>
         ))}
       </View>
-      <LinearGradient
-        colors={[`${colors.background}00`, colors.background]}
-        locations={[0.55, 0.97]}
-        style={StyleSheet.absoluteFill}
-      />
+      <PosterScrim color="background" />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { Agent } from 'node:http';
 import { setTimeout as delay } from 'node:timers/promises';
 
 import axios from 'axios';
@@ -10,6 +11,10 @@ import type { ServerUrls } from './testServer';
 const EMAIL_TIMEOUT_MS = 30_000;
 const POLL_INTERVAL_MS = 100;
 
+// Compiling a module can block the event loop past the server's keep-alive timeout, and the next
+// request would then be sent on a closed socket.
+export const httpAgent = new Agent({ keepAlive: false });
+
 export interface Email {
   to: string;
   subject: string;
@@ -19,7 +24,7 @@ export interface Email {
 /** Returns a client for the generated SDK that shares no state with the app under test. */
 export function createApiClient(apiUrl: string, token?: string) {
   const headers = token ? { Authorization: `Bearer ${token}` } : {};
-  return createClient({ baseURL: apiUrl, adapter: 'http', throwOnError: true, headers });
+  return createClient({ baseURL: apiUrl, adapter: 'http', httpAgent, throwOnError: true, headers });
 }
 
 /** Returns the messages sent to `address`, newest first. */
@@ -27,6 +32,7 @@ export async function listEmails({ inboxUrl }: ServerUrls, address: string): Pro
   const response = await axios.get<Email[]>(`${inboxUrl}/messages`, {
     params: { to: address },
     adapter: 'http',
+    httpAgent,
   });
   return response.data;
 }
