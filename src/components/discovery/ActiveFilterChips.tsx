@@ -1,7 +1,8 @@
 import type { SearchFilters } from '@/api/generated';
 import { Chip, ChipRow } from '@/components/ui';
 import { useCatalog } from '@/hooks/profiles/useCatalog';
-import { changeFilters, listActiveFilters, TRACK_LABELS } from '@/services/discovery/filters';
+
+import { changeFilters, listActiveFilters, TRACK_LABELS } from './filters';
 
 interface ActiveFilterChipsProps {
   filters: SearchFilters;

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import type { Catalog, SearchFilters } from '@/api/generated';
 import { zTeamCategory, zTrack } from '@/api/generated/zod.gen';
+import { TEAM_CATEGORY_LABELS } from '@/components/profiles/labels';
 import {
   Chip,
   ChipGroup,
@@ -10,7 +11,8 @@ import {
   SelectField,
   SwitchRow,
 } from '@/components/ui';
-import { formatMinGpa, TEAM_CATEGORY_LABELS, TRACK_LABELS } from '@/services/discovery/filters';
+
+import { formatMinGpa, TRACK_LABELS } from './filters';
 
 const PAST_CLASS_COUNT = 2;
 const TRACK_OPTIONS = [

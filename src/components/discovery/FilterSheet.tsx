@@ -5,8 +5,8 @@ import type { SearchFilters } from '@/api/generated';
 import { Button, QueryState, Sheet, SkeletonGroup, SkeletonRows } from '@/components/ui';
 import { useMatchCount } from '@/hooks/discovery/useMatchCount';
 import { useCatalog } from '@/hooks/profiles/useCatalog';
-import { changeFilters, compactFilters } from '@/services/discovery/filters';
 
+import { changeFilters, compactFilters } from './filters';
 import { FilterFields } from './FilterFields';
 
 interface FilterSheetProps {

@@ -8,7 +8,8 @@ import { FormSheet, FormTextField, useToast } from '@/components/ui';
 import { useCreateSavedSearch } from '@/hooks/discovery/useSavedSearches';
 import { useCatalog } from '@/hooks/profiles/useCatalog';
 import { useZodForm } from '@/hooks/useZodForm';
-import { describeFilters } from '@/services/discovery/filters';
+
+import { describeFilters } from './filters';
 
 const MAX_TITLE_LENGTH = zNewSavedSearch.shape.title.maxLength ?? undefined;
 const schema = z.object({ title: z.string().trim().min(1, 'Give this search a name.') });

@@ -17,8 +17,9 @@ import {
 } from '@/components/ui';
 import { useRefetchOnFocus } from '@/hooks/discovery/useRefetchOnFocus';
 import { findDiscipline, useCatalog } from '@/hooks/profiles/useCatalog';
-import { describeFilters } from '@/services/discovery/filters';
 import { joinDetails } from '@/utils/text';
+
+import { describeFilters } from './filters';
 
 export function SavedSearchList({ onFindStudents }: { onFindStudents: () => void }) {
   const searchesQuery = useQuery(listSavedSearchesOptions());

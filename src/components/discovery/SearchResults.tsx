@@ -8,8 +8,8 @@ import { ActionSheet, IconButton, PagedList, Text, TextLink } from '@/components
 import { useMatchCount } from '@/hooks/discovery/useMatchCount';
 import { useSavedProfileActions } from '@/hooks/discovery/useSavedProfileActions';
 import { getCardListOptions, type CardListSource } from '@/services/discovery/cardQueries';
-import { SORT_LABELS } from '@/services/discovery/filters';
 
+import { SORT_LABELS } from './filters';
 import { StudentCard, StudentCardSkeletons } from './StudentCard';
 
 const SORT_OPTIONS = [
@@ -37,15 +37,9 @@ export function SearchResults({ filters, empty, accessory }: SearchResultsProps)
 
   return (
     <>
-      <View className="flex-row items-center gap-1.5 px-gutter py-3">
+      <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-3 px-gutter py-3">
         {countText ? (
-          <Text
-            aria-live="polite"
-            variant="caption"
-            color="textMuted"
-            numberOfLines={1}
-            className="shrink"
-          >
+          <Text aria-live="polite" variant="caption" color="textMuted">
             {`${countText} ·`}
           </Text>
         ) : null}
@@ -56,8 +50,7 @@ export function SearchResults({ filters, empty, accessory }: SearchResultsProps)
           trailingIcon="chevron-down"
           onPress={() => setIsSortSheetOpen(true)}
         />
-        <View className="flex-1" />
-        {accessory}
+        {accessory ? <View className="ml-auto">{accessory}</View> : null}
       </View>
       <PagedList
         // A different search starts at the top.

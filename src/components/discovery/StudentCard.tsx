@@ -3,11 +3,22 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { resolveApiUrl } from '@/api/client';
 import type { CardStat, ProfileCard } from '@/api/generated';
-import { Card, Poster, PosterTag, Skeleton, SkeletonGroup, StatusTag, Text } from '@/components/ui';
+import {
+  Card,
+  Icon,
+  Poster,
+  PosterTag,
+  Skeleton,
+  SkeletonGroup,
+  Text,
+  type IconName,
+} from '@/components/ui';
+import type { ColorName } from '@/theme';
 import { formatDuration, formatGpa } from '@/utils/numbers';
 import { joinDetails } from '@/utils/text';
 
 const MAX_STAT_COUNT = 3;
+const MAX_SHORT_VALUE_LENGTH = 4;
 const NARROW_SCREEN_WIDTH = 360;
 
 function listCardStats({ gradYear, gpa, gpaScale, featuredStats }: ProfileCard): CardStat[] {
@@ -61,18 +72,18 @@ export function StudentCard({ card, onOpen, action, hasViewedMark, children }: S
           seed={card.id}
           className={usePosterClassName()}
         >
-          <View className="flex-1 items-start justify-between p-1.5">
-            <View>
-              {card.hasUpdate && <StatusTag label="Updated" tone="warning" />}
-              {isMarkedViewed && <PosterTag label="Viewed" icon="eye" />}
-            </View>
-            {poster?.durationSec ? (
-              <PosterTag label={formatDuration(poster.durationSec)} icon="play" />
-            ) : null}
-          </View>
+          {poster?.durationSec ? (
+            <PosterTag
+              label={formatDuration(poster.durationSec)}
+              icon="play"
+              className="absolute bottom-1.5 left-1.5"
+            />
+          ) : null}
         </Poster>
-        <View className="flex-1 justify-center gap-2 py-1">
+        <View className="flex-1 justify-center gap-1.5">
           <View>
+            {card.hasUpdate && <CardMark label="Updated" icon="sparkles" color="warning" />}
+            {isMarkedViewed && <CardMark label="Viewed" icon="eye" color="iconMuted" />}
             <Text variant="subheading" numberOfLines={2} className="pr-7">
               {card.displayName}
             </Text>
@@ -80,28 +91,44 @@ export function StudentCard({ card, onOpen, action, hasViewedMark, children }: S
               {joinDetails(role, card.location)}
             </Text>
           </View>
-          <View className="flex-row gap-card">
-            {stats.map(({ label, value }, index) => (
-              <View key={index} className={index === stats.length - 1 ? 'flex-1' : 'max-w-[45%]'}>
-                <Text variant="subheading" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-                  {value}
-                </Text>
-                <Text
-                  variant="caption"
-                  color="textMuted"
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={1.2}
-                >
-                  {label}
-                </Text>
-              </View>
-            ))}
-          </View>
+          <CardStats stats={stats} />
         </View>
       </Pressable>
       <View className="absolute right-1.5 top-2.5">{action}</View>
       {children}
     </Card>
+  );
+}
+
+function CardMark({ label, icon, color }: { label: string; icon: IconName; color: ColorName }) {
+  return (
+    <View className="flex-row items-center gap-1">
+      <Icon name={icon} size={12} color={color} />
+      <Text variant="captionStrong" color={color}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** The last stat takes the remaining width, or a line of its own if its value would be cut. */
+function CardStats({ stats }: { stats: CardStat[] }) {
+  return (
+    <View className="flex-row flex-wrap gap-x-card gap-y-1">
+      {stats.map(({ label, value }, index) => {
+        const lastClassName = `flex-1 ${value.length > MAX_SHORT_VALUE_LENGTH ? 'min-w-[72px]' : 'min-w-[44px]'}`;
+        return (
+          <View key={index} className={index === stats.length - 1 ? lastClassName : 'max-w-[45%]'}>
+            <Text variant="subheading" numberOfLines={1}>
+              {value}
+            </Text>
+            <Text variant="caption" color="textMuted" numberOfLines={1}>
+              {label}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
   );
 }
 

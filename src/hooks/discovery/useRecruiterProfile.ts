@@ -17,7 +17,7 @@ import {
 export function useRecruiterProfile(profileId: string) {
   const queryClient = useQueryClient();
   const options = { path: { profile_id: profileId } };
-  const viewQuery = useQuery({ ...getProfileViewOptions(options), refetchOnMount: 'always' });
+  const viewQuery = useQuery({ ...getProfileViewOptions(options), staleTime: 0 });
   const cardQuery = useQuery(getProfileCardOptions(options));
   const { mutate: recordVisit } = useMutation({
     ...recordProfileVisitMutation(),

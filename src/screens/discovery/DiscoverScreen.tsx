@@ -5,18 +5,18 @@ import type { SearchFilters } from '@/api/generated';
 import { VerificationNotice } from '@/components/accounts/VerificationNotice';
 import { ActiveFilterChips } from '@/components/discovery/ActiveFilterChips';
 import { FilterSheet } from '@/components/discovery/FilterSheet';
+import {
+  compactFilters,
+  MAX_NAME_LENGTH,
+  MIN_NAME_LENGTH,
+  toNameFilter,
+} from '@/components/discovery/filters';
 import { SaveSearchSheet } from '@/components/discovery/SaveSearchSheet';
 import { SearchResults } from '@/components/discovery/SearchResults';
 import { EmptyState, IconButton, Screen, SearchField, TextLink } from '@/components/ui';
 import { useIsVerified } from '@/hooks/accounts/useIsVerified';
 import { useHiddenProfileSync } from '@/hooks/discovery/useHiddenProfileSync';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import {
-  compactFilters,
-  MAX_NAME_LENGTH,
-  MIN_NAME_LENGTH,
-  toNameFilter,
-} from '@/services/discovery/filters';
 
 const NAME_DEBOUNCE_MS = 300;
 

@@ -32,18 +32,16 @@ export function RecruiterProfileScreen({ route }: StaticScreenProps<RecruiterPro
   const { profileId, source } = route.params;
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const profileState = useRecruiterProfile(profileId);
   const [isReportOpen, setIsReportOpen] = useState(false);
 
   return (
     <View className="flex-1">
-      <ProfileContent key={profileId} profileId={profileId} />
-      <View
-        className="absolute inset-x-0 flex-row gap-2 px-gutter pt-3"
-        pointerEvents="box-none"
-        style={{ top: insets.top }}
-      >
+      <ProfileContent key={profileId} {...profileState} />
+      <View className="absolute left-gutter mt-3" style={{ top: insets.top }}>
         <BackButton variant="overlay" />
-        <View className="pointer-events-none flex-1" />
+      </View>
+      <View className="absolute right-gutter mt-3 flex-row gap-2" style={{ top: insets.top }}>
         {source && (
           <AdjacentProfileButtons
             source={source}
@@ -51,26 +49,33 @@ export function RecruiterProfileScreen({ route }: StaticScreenProps<RecruiterPro
             onSelect={(id) => navigation.navigate('RecruiterProfile', { profileId: id, source })}
           />
         )}
-        <IconButton
-          icon="flag-outline"
-          label="Report"
-          variant="overlay"
-          onPress={() => setIsReportOpen(true)}
-        />
+        {profileState.viewQuery.isSuccess && (
+          <IconButton
+            icon="flag-outline"
+            label="Report"
+            variant="overlay"
+            onPress={() => setIsReportOpen(true)}
+          />
+        )}
       </View>
       <ReportSheet
         isOpen={isReportOpen}
         onClose={() => setIsReportOpen(false)}
         targetType="profile"
         targetId={profileId}
+        subjectName={profileState.viewQuery.data?.displayName}
       />
     </View>
   );
 }
 
-function ProfileContent({ profileId }: { profileId: string }) {
+function ProfileContent({
+  viewQuery,
+  card,
+  isUnavailable,
+  refresh,
+}: ReturnType<typeof useRecruiterProfile>) {
   const navigation = useNavigation();
-  const { viewQuery, card, isUnavailable, refresh } = useRecruiterProfile(profileId);
   const [sheetRequest, setSheetRequest] = useState<ProspectSheetRequest | null>(null);
 
   if (isUnavailable) {

@@ -3,6 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 
 import type { SavedSearchResponse } from '@/api/generated';
+import { compactFilters, listActiveFilters } from '@/components/discovery/filters';
 import { SearchResults } from '@/components/discovery/SearchResults';
 import {
   Chip,
@@ -15,7 +16,6 @@ import {
 } from '@/components/ui';
 import { useDeleteSavedSearch, useMarkSavedSearchViewed } from '@/hooks/discovery/useSavedSearches';
 import { useCatalog } from '@/hooks/profiles/useCatalog';
-import { compactFilters, listActiveFilters } from '@/services/discovery/filters';
 
 export type SavedSearchParams = { search: SavedSearchResponse };
 

@@ -70,6 +70,13 @@ export function Screen({
   return (
     <View className="flex-1 bg-background">
       <Layout top={top} {...bodyProps} />
+      {bodyProps.isFullBleed && (
+        // Keeps the status bar legible over whatever scrolls beneath it.
+        <View
+          className="absolute inset-x-0 top-0 bg-background/60"
+          style={{ height: insets.top }}
+        />
+      )}
     </View>
   );
 }

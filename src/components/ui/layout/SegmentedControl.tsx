@@ -56,7 +56,7 @@ export function SegmentedControl<Value extends string | number>({
               playSelectionHaptic();
               onChange(option.value);
             }}
-            className="min-h-[48px] flex-1 flex-row items-center justify-center gap-1 px-1 active:opacity-70"
+            className="min-h-[48px] flex-1 flex-row items-center justify-center px-1 active:opacity-70"
           >
             <Text
               variant="bodyStrong"
@@ -68,7 +68,9 @@ export function SegmentedControl<Value extends string | number>({
             >
               {option.label}
             </Text>
-            <CountBadge count={option.badgeCount ?? 0} />
+            <View className="absolute -top-1.5 right-0">
+              <CountBadge count={option.badgeCount ?? 0} />
+            </View>
           </Pressable>
         ))}
       </View>

@@ -52,7 +52,7 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
 
   return (
     <ConfirmContext value={confirm}>
-      <View className="flex-1" aria-hidden={Boolean(currentPrompt)}>
+      <View collapsable={false} className="flex-1" aria-hidden={Boolean(currentPrompt)}>
         {children}
       </View>
       {currentPrompt && <ConfirmDialog options={currentPrompt} onAnswer={handleAnswer} />}

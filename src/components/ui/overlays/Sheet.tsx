@@ -165,7 +165,7 @@ function SheetContent({ title, subtitle, footer, onClose, children }: Omit<Sheet
         >
           {children}
         </ScrollView>
-        {footer ? <View className="gap-2 px-gutter pt-4">{footer}</View> : null}
+        {footer ? <View className="gap-2 px-gutter pt-3">{footer}</View> : null}
       </View>
     </IsInSheetContext>
   );

@@ -1,13 +1,8 @@
-import type { Catalog, SearchFilters, SearchSort, TeamCategory, Track } from '@/api/generated';
+import type { Catalog, SearchFilters, SearchSort, Track } from '@/api/generated';
 import { zSearchFilters } from '@/api/generated/zod.gen';
+import { TEAM_CATEGORY_LABELS } from '@/components/profiles/labels';
 
 export const TRACK_LABELS: Record<Track, string> = { athlete: 'Athletes', creative: 'Creatives' };
-
-export const TEAM_CATEGORY_LABELS: Record<TeamCategory, string> = {
-  womens: 'Women’s',
-  mens: 'Men’s',
-  open: 'Open',
-};
 
 export const SORT_LABELS: Record<SearchSort, string> = {
   updated: 'Recently updated',

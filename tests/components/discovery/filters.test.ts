@@ -3,7 +3,7 @@ import {
   compactFilters,
   describeFilters,
   toNameFilter,
-} from '@/services/discovery/filters';
+} from '@/components/discovery/filters';
 
 describe('changeFilters', () => {
   it('clears the position when the discipline changes', () => {
