@@ -64,7 +64,7 @@ def update_task(session: Session, caller: Caller, task_id: UUID, update: TaskUpd
     if update.status:
         apply_status(task, update.status, update.changed_at)
     # A device that was offline during a reseed can still check or annotate an archived task.
-    if task.status == TaskStatus.DONE or task.notes:
+    if task.status == TaskStatus.DONE or (task.template_code and task.notes):
         task.archived = False
     session.flush()
 

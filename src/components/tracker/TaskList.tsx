@@ -1,14 +1,7 @@
 import { View } from 'react-native';
 
 import type { TaskResponse } from '@/api/generated';
-import {
-  Banner,
-  EmptyState,
-  QueryState,
-  Skeleton,
-  SkeletonCard,
-  SkeletonGroup,
-} from '@/components/ui';
+import { Banner, EmptyState, QueryState, Skeleton, SkeletonGroup } from '@/components/ui';
 import { useSelectedStudent } from '@/contexts/SelectedStudentContext';
 import { useForegroundTime } from '@/hooks/tracker/useForegroundTime';
 import { useQueuedChanges, useTasks } from '@/hooks/tracker/useTasks';
@@ -18,6 +11,7 @@ import { joinDetails } from '@/utils/text';
 
 import { StageCards } from './StageCards';
 import { StageRings } from './StageRings';
+import { TaskCardSkeleton } from './TaskCardSkeleton';
 import { TaskRow } from './TaskRow';
 import { capitalizeText, describeTaskTiming } from './taskTiming';
 import { useCheckTask } from './useCheckTask';
@@ -91,8 +85,8 @@ function TaskListSkeleton() {
           </View>
         ))}
       </View>
-      <SkeletonCard lineCount={6} />
-      <SkeletonCard lineCount={4} />
+      <TaskCardSkeleton rowCount={4} />
+      <TaskCardSkeleton rowCount={2} />
     </SkeletonGroup>
   );
 }

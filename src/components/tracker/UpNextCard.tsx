@@ -3,14 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { LayoutAnimationConfig } from 'react-native-reanimated';
 
 import type { TaskResponse } from '@/api/generated';
-import {
-  ListCard,
-  ListRow,
-  QueryState,
-  SkeletonCard,
-  SkeletonGroup,
-  TextLink,
-} from '@/components/ui';
+import { ListCard, ListRow, QueryState, SkeletonGroup, TextLink } from '@/components/ui';
 import { useSelectedStudent } from '@/contexts/SelectedStudentContext';
 import { useForegroundTime } from '@/hooks/tracker/useForegroundTime';
 import { useTasks } from '@/hooks/tracker/useTasks';
@@ -19,6 +12,7 @@ import { durations } from '@/theme';
 import { joinDetails } from '@/utils/text';
 
 import { STAGE_APPEARANCES } from './stages';
+import { TaskCardSkeleton } from './TaskCardSkeleton';
 import { TaskRow } from './TaskRow';
 import { describeTaskTiming } from './taskTiming';
 import { useCheckTask, type CheckTask } from './useCheckTask';
@@ -83,7 +77,7 @@ export function UpNextCard() {
       offlineMessage="Connect once to load your tasks. After that they work offline."
       skeleton={
         <SkeletonGroup>
-          <SkeletonCard lineCount={6} />
+          <TaskCardSkeleton rowCount={3} />
         </SkeletonGroup>
       }
     >

@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useWindowDimensions, View } from 'react-native';
 
 import { FamilyInvitationsCard } from '@/components/families/FamilyInvitationsCard';
 import { StudentSwitcher } from '@/components/families/StudentSwitcher';
@@ -16,6 +17,9 @@ import { useForegroundTime } from '@/hooks/tracker/useForegroundTime';
 import { useOfflineMessage } from '@/hooks/tracker/useOfflineMessage';
 import { getFirstName } from '@/utils/text';
 
+// Below this width, at the user's text size, the visibility chip would truncate the greeting.
+const MIN_WIDTH_FOR_HEADER_CHIP = 360;
+
 function getGreeting(now: Date): string {
   const hour = now.getHours();
   if (hour < 12) return 'Good morning,';
@@ -28,16 +32,20 @@ export function HomeScreen() {
   const { profileId } = useSelectedStudent();
   const offlineMessage = useOfflineMessage();
   const now = useForegroundTime();
+  const { width, fontScale } = useWindowDimensions();
+  const isChipInHeader = width / fontScale >= MIN_WIDTH_FOR_HEADER_CHIP;
+  const visibilityChip = <VisibilityChip profileId={profileId} />;
 
   return (
     <Screen
       eyebrow={getGreeting(now)}
       title={getFirstName(displayName)}
-      headerRight={<VisibilityChip profileId={profileId} />}
+      headerRight={isChipInHeader && visibilityChip}
       offlineMessage={offlineMessage}
       onRefresh={() => queryClient.invalidateQueries()}
     >
       <StudentSwitcher />
+      {!isChipInHeader && <View className="flex-row">{visibilityChip}</View>}
       <FamilyInvitationsCard />
       <ProgramInvitationsCard />
       <CompletenessCard profileId={profileId} />

@@ -1,11 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { StudentSwitcher } from '@/components/families/StudentSwitcher';
 import { NewTaskSheet } from '@/components/tracker/NewTaskSheet';
-import { ReminderPromptCard } from '@/components/tracker/ReminderPromptCard';
 import { TaskList } from '@/components/tracker/TaskList';
 import { IconButton, Screen } from '@/components/ui';
-import { useCurrentUser } from '@/contexts/CurrentUserContext';
 import { useSelectedStudent } from '@/contexts/SelectedStudentContext';
 import { useOfflineMessage } from '@/hooks/tracker/useOfflineMessage';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -13,8 +12,7 @@ import { invalidateTasks } from '@/services/tracker/taskCache';
 
 export function TrackerScreen() {
   const queryClient = useQueryClient();
-  const { role } = useCurrentUser();
-  const { profileId, displayName, canEdit } = useSelectedStudent();
+  const { profileId, canEdit } = useSelectedStudent();
   const isOnline = useIsOnline();
   const offlineMessage = useOfflineMessage();
   const [isAddingTask, setIsAddingTask] = useState(false);
@@ -26,7 +24,6 @@ export function TrackerScreen() {
   return (
     <Screen
       title="Tracker"
-      eyebrow={role === 'parent' ? displayName : undefined}
       offlineMessage={offlineMessage}
       onRefresh={() => invalidateTasks(queryClient, profileId)}
       headerRight={
@@ -41,8 +38,8 @@ export function TrackerScreen() {
         )
       }
     >
+      <StudentSwitcher />
       <TaskList onAddTask={canEdit && isOnline ? openNewTask : undefined} />
-      <ReminderPromptCard />
       <NewTaskSheet
         profileId={profileId}
         isOpen={isAddingTask}
