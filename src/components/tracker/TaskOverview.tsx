@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { Linking, View } from 'react-native';
 
 import type { TaskResponse } from '@/api/generated';
@@ -39,7 +40,22 @@ export function TaskOverview({ task, canEdit }: { task: TaskResponse; canEdit: b
         {task.guidance ? <Text color="textMuted">{task.guidance}</Text> : null}
       </Card>
       <TaskLinks task={task} />
+      {task.applicationId ? <ApplicationLink applicationId={task.applicationId} /> : null}
     </>
+  );
+}
+
+function ApplicationLink({ applicationId }: { applicationId: string }) {
+  const navigation = useNavigation();
+
+  return (
+    <ListCard>
+      <ListRow
+        icon="school"
+        title="Open this application"
+        onPress={() => navigation.navigate('Application', { applicationId }, { pop: true })}
+      />
+    </ListCard>
   );
 }
 

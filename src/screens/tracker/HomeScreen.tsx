@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { FamilyInvitationsCard } from '@/components/families/FamilyInvitationsCard';
 import { StudentSwitcher } from '@/components/families/StudentSwitcher';
 import { UnreadCard } from '@/components/messaging/UnreadCard';
+import { ProfileViewsCard } from '@/components/outreach/ProfileViewsCard';
 import { CompletenessCard } from '@/components/profiles/CompletenessCard';
 import { VisibilityChip } from '@/components/profiles/VisibilityChip';
 import { LeaderCommentsCard } from '@/components/programs/LeaderCommentsCard';
@@ -52,6 +53,7 @@ export function HomeScreen() {
       <UpNextCard />
       <UnreadCard />
       <ReminderPromptCard />
+      <ProfileViewsCard profileId={profileId} />
       <LeaderCommentsCard profileId={profileId} />
     </Screen>
   );

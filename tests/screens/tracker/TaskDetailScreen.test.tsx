@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
@@ -79,6 +81,20 @@ test('opens the related profile section', async () => {
     expect(navigationRef.getCurrentRoute()).toMatchObject({
       name: 'ProfileSection',
       params: { section: 'bio' },
+    }),
+  );
+});
+
+test('a deadline opens its application', async () => {
+  const applicationId = randomUUID();
+  await openTask({ templateCode: null, section: null, applicationId });
+
+  await press('Open this application');
+
+  await waitFor(() =>
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'Application',
+      params: { applicationId },
     }),
   );
 });
