@@ -23,7 +23,12 @@ from marquee.families.errors import (
 from marquee.families.invitations import require_claimable
 from marquee.families.queries import build_received_invitation, list_open_invitations
 from marquee.families.schemas import ParentAcceptance, ReceivedFamilyInvitation
-from marquee.families.service import lock_account, publish_family_change, require_student_capacity
+from marquee.families.service import (
+    ensure_editing_parent,
+    lock_account,
+    publish_family_change,
+    require_student_capacity,
+)
 from marquee.models.families import FamilyInvitation, InvitationKind, ParentLink
 from marquee.models.profiles import StudentProfile
 from marquee.models.users import Role, User
@@ -102,6 +107,7 @@ def accept_parent_invitation(
         )
     )
     profile.purge_at = None
+    ensure_editing_parent(session, profile)
     announce_parent(session, profile, parent)
     publish_family_change(session, profile.id)
     return profile.id

@@ -105,11 +105,19 @@ def remove_parent_link(session: Session, link: ParentLink) -> None:
     if profile.status == ProfileStatus.DELETED or not rules.depends_on_parent(profile):
         return
 
-    remaining_links = list_parent_links(session, profile.id)
-    if not remaining_links:
+    if list_parent_links(session, profile.id):
+        ensure_editing_parent(session, profile)
+    else:
         apply_visibility(session, profile, Visibility.PRIVATE)
         close_threads(session, profile.id)
         profile.purge_at = get_now() + UNMANAGED_PROFILE_RETENTION
-    elif not any(remaining_link.can_edit for remaining_link in remaining_links):
-        # With view-only links alone, nobody could hide, export or delete this profile.
-        remaining_links[0].can_edit = True
+
+
+def ensure_editing_parent(session: Session, profile: StudentProfile) -> None:
+    """Upgrades the oldest link when the student depends on parents who are all view-only.
+
+    Otherwise nobody could hide, export or delete the profile.
+    """
+    links = list_parent_links(session, profile.id)
+    if links and rules.depends_on_parent(profile) and not any(link.can_edit for link in links):
+        links[0].can_edit = True

@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import select
 
+from marquee.access.age import get_latest_birth_date
 from marquee.core.clock import get_now
 from marquee.models.families import ParentLink
 from marquee.models.profiles import ProfileStatus
@@ -163,6 +164,18 @@ def test_view_only_invitation_creates_a_view_only_link(client, factory, parent):
     accept_invitation(client, parent, invitation["id"])
 
     assert get_me(client, parent)["students"][0]["canEdit"] is False
+
+
+def test_view_only_invitation_can_edit_once_the_student_proves_to_be_under_13(
+    client, factory, parent
+):
+    student = factory.create_student()
+    invitation = invite_parent(client, student, student.profile, canEdit=False).json()
+    factory.update_row(student.profile, birth_date=get_latest_birth_date(12))
+
+    accept_invitation(client, parent, invitation["id"])
+
+    assert get_me(client, parent)["students"][0]["canEdit"] is True
 
 
 def test_other_parents_are_told_of_a_new_link_but_not_the_child(
