@@ -39,7 +39,7 @@ test('student', async ({ app, capture }) => {
   await expect(app.getText(/Marquee verified that/)).toBeVisible();
   await capture('request');
   await app.press('Back');
-  await app.press(/Accepted$/);
+  await app.press(/Dana Okafor.*Accepted$/);
   await expect(app.getText('I wear number 8!')).toBeVisible();
   await capture('thread', { small: true });
   await app.expectNoAccessibilityViolations();

@@ -56,6 +56,18 @@ FAMILY_REQUESTS = [
         "We graduate two midfielders in your year, and your passing range stood out. "
         "Would you and your family like to hear about North Ridge?",
     ),
+    DemoRequest(
+        "scout",
+        STUDENT.name,
+        ACCEPTED,
+        13,
+        "Trying again now that your season is over: we'd love to show you Coastal Tech.",
+        [
+            ("parent", 280, "Thanks for following up. Do you hold visit days in the spring?"),
+            ("scout", 262, "Every second Friday from March. Families are welcome all day."),
+            ("student", 255, "That sounds great. We'll look at April!"),
+        ],
+    ),
     DemoRequest("scout", STUDENT.name, EXPIRED, 44, "Are you open to playing on the coast?"),
     DemoRequest(
         "director",

@@ -9,22 +9,24 @@ interface CounterpartSummaryProps extends PropsWithChildren {
   counterpart: Counterpart;
   /** Sits at the end of the name's line. */
   accessory?: ReactNode;
-  detailLineCount?: number;
+  /** Wraps the name and the details instead of truncating them. */
+  isMultiline?: boolean;
 }
 
 /** Avatar, name with the verified mark, and details. `children` go under the details. */
 export function CounterpartSummary({
   counterpart: { name, details, isVerified },
   accessory,
-  detailLineCount = 1,
+  isMultiline = false,
   children,
 }: CounterpartSummaryProps) {
+  const lineCount = isMultiline ? undefined : 1;
   return (
     <View className="flex-row items-center gap-3">
       <Avatar name={name} />
       <View className="flex-1">
         <View className="flex-row items-center gap-1.5">
-          <Text variant="subheading" numberOfLines={1} className="shrink">
+          <Text variant="subheading" numberOfLines={lineCount} className="shrink">
             {name}
           </Text>
           {isVerified && (
@@ -34,7 +36,7 @@ export function CounterpartSummary({
           )}
           {accessory ? <View className="ml-auto">{accessory}</View> : null}
         </View>
-        <Text variant="caption" color="textMuted" numberOfLines={detailLineCount}>
+        <Text variant="caption" color="textMuted" numberOfLines={lineCount}>
           {details}
         </Text>
         {children}

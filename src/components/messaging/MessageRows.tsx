@@ -2,7 +2,7 @@ import { memo, type PropsWithChildren } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { MessageResponse } from '@/api/generated';
-import { Icon, Text, TextLink, useConfirm } from '@/components/ui';
+import { Text, TextLink, useConfirm } from '@/components/ui';
 import { useCurrentUser } from '@/contexts/CurrentUserContext';
 import { useMessageOutbox } from '@/contexts/MessageOutboxContext';
 import type { UnsentMessage } from '@/services/messaging/messageOutbox';
@@ -77,12 +77,9 @@ function FailureActions({ message }: { message: UnsentMessage }) {
 
   return (
     <View className="mt-1 max-w-[82%] items-end px-1.5">
-      <View role="alert" className="flex-row gap-1.5">
-        <Icon name="alert-circle" size={16} color="danger" />
-        <Text variant="caption" color="danger" className="shrink">
-          Not sent. {message.failure}
-        </Text>
-      </View>
+      <Text role="alert" variant="caption" color="danger" align="right">
+        Not sent. {message.failure}
+      </Text>
       <View className="min-h-[44px] flex-row items-center gap-6">
         <TextLink label="Delete" color="textMuted" onPress={handleDelete} />
         <TextLink label="Retry" onPress={() => outbox.retryMessage(message)} />

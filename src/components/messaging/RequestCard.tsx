@@ -35,7 +35,7 @@ export const RequestCard = memo(function RequestCard({ request }: RequestCardPro
         onPress={() => openThread(request)}
         className="gap-3 active:opacity-70"
       >
-        <CounterpartSummary counterpart={getCounterpart(request, viewer)} detailLineCount={2} />
+        <CounterpartSummary counterpart={getCounterpart(request, viewer)} isMultiline />
         <Text color={needsAnswer ? 'text' : 'textMuted'} numberOfLines={needsAnswer ? 6 : 2}>
           {request.message ?? REMOVED_TEXT}
         </Text>

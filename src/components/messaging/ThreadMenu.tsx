@@ -24,7 +24,7 @@ export function ThreadMenu({ request }: { request: ContactRequestResponse }) {
   const blockActions = useBlockActions(student.profileId);
   const [isOpen, setIsOpen] = useState(false);
   const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
-  const { name } = getCounterpart(request, viewer);
+  const { name, details } = getCounterpart(request, viewer);
 
   function buildReportAction(label: string, target: ReportTarget): SheetAction {
     return { label, icon: 'flag-outline', onPress: () => setReportTarget(target) };
@@ -100,7 +100,7 @@ export function ThreadMenu({ request }: { request: ContactRequestResponse }) {
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={name}
-        subtitle="To report one message, tap it in the conversation."
+        subtitle={`${details}\nTo report one message, tap it in the conversation.`}
         actions={viewer.role === 'recruiter' ? listRecruiterActions() : listFamilyActions()}
       />
       {reportTarget && (

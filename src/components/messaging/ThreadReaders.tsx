@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useState, type ComponentProps } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { ContactRequestResponse } from '@/api/generated';
 import { InviteParentSheet } from '@/components/families/InviteParentSheet';
@@ -7,19 +8,21 @@ import { useCurrentUser } from '@/contexts/CurrentUserContext';
 
 import { getReadersText } from './requestText';
 
-const BANNER_CLASS_NAME = 'mx-gutter mb-3';
+/** Yields its space to the messages while the keyboard is open. */
+function ThreadBanner(props: ComponentProps<typeof Banner>) {
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  return isKeyboardVisible ? null : <Banner icon="people" className="mx-gutter mb-3" {...props} />;
+}
 
 function ParentInviteOffer({ profileId }: { profileId: string }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      <Banner
-        icon="people"
+      <ThreadBanner
         tone="accent"
-        message="Talking with a recruiter is a big step. A parent can read along."
+        message="A parent can join this conversation."
         actionLabel="Invite a parent"
         onAction={() => setIsSheetOpen(true)}
-        className={BANNER_CLASS_NAME}
       />
       <InviteParentSheet
         profileId={profileId}
@@ -35,9 +38,7 @@ export function ThreadReaders({ request }: { request: ContactRequestResponse }) 
   const viewer = useCurrentUser();
   const readersText = getReadersText(request, viewer);
   if (readersText) {
-    return (
-      <Banner icon="people" tone="success" message={readersText} className={BANNER_CLASS_NAME} />
-    );
+    return <ThreadBanner tone="success" message={readersText} />;
   }
 
   const isOpen = request.status === 'accepted' && request.closedAt === null;

@@ -55,7 +55,7 @@ export function ThreadScreen({ route }: StaticScreenProps<{ requestId: string }>
       }
       headerRight={request && <ThreadMenu request={request} />}
       footer={contentQuery.data && <ThreadFooter request={contentQuery.data} />}
-      offlineMessage="You’re offline. Messages can be sent when you reconnect."
+      offlineMessage="You’re offline, so messages can’t be sent."
     >
       {request && <ThreadReaders request={request} />}
       <QueryState query={contentQuery} skeleton={<ThreadSkeleton />}>
