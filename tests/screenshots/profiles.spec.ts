@@ -28,6 +28,16 @@ test('athlete', async ({ app, capture }) => {
     await app.press('Back');
   }
 
+  await app.press(/Media/);
+  await app.press('Add link');
+  await app.fillField('Title', 'Full match against Westlake');
+  await app.fillField('Link', 'hudl.com/video/3/1024');
+  await capture('film-link-new');
+  await app.press('Close');
+  await app.press('Discard');
+  await capture('film-links');
+  await app.press('Back');
+
   await app.press(/Stats/);
   await capture('stats');
   await app.press('Add stat');
@@ -50,8 +60,8 @@ test('creative', async ({ app, capture }) => {
 
 test('consent under 13', async ({ app, capture }) => {
   await app.open(getDemoAccount('parent'));
-  await app.press(/Leo/);
   await app.openTab('Profile');
+  await app.press(/^Leo Torres$/, 'tab');
   await capture('profile-parent');
   await app.navigate('Visibility');
   await app.press('Verified recruiters', 'radio');

@@ -15,7 +15,7 @@ from marquee.profiles.derived import refresh_profile
 
 CONTENT_PATH = Path(__file__).with_suffix(".yaml")
 VENUES_BY_TRACK = {Track.ATHLETE: "Regional sports complex", Track.CREATIVE: "Civic arts center"}
-EVENT_HOUR_UTC = 23
+EVENT_HOUR_UTC = 19
 
 
 def fill_columns(profile: StudentProfile, content: dict[str, Any]) -> None:

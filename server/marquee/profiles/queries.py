@@ -1,5 +1,6 @@
 """Reads of a profile and its child rows. Callers check access."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import TypeVar
@@ -19,6 +20,8 @@ from marquee.models.profiles import (
 )
 
 Row = TypeVar("Row", bound=SectionRow)
+
+YEAR_PATTERN = re.compile(r"\b20\d\d\b")
 
 
 @dataclass(frozen=True)
@@ -54,12 +57,19 @@ def list_ready_media(session: Session, profile_id: UUID) -> Sequence[MediaItem]:
     ).all()
 
 
+def parse_season_year(stat_line: StatLine) -> int:
+    """season is free text, such as "Fall 2026" or "2025-26". Without a year it gives 0."""
+    match = YEAR_PATTERN.search(stat_line.season)
+    return int(match.group()) if match else 0
+
+
 def load_profile_rows(session: Session, profile_id: UUID) -> ProfileRows:
+    stat_lines = list_section_rows(session, StatLine, profile_id)
     credits = list_section_rows(session, Credit, profile_id)
     awards = list_section_rows(session, Award, profile_id)
     events = list_section_rows(session, ScheduleEvent, profile_id)
     return ProfileRows(
-        stat_lines=list_section_rows(session, StatLine, profile_id),
+        stat_lines=sorted(stat_lines, key=parse_season_year, reverse=True),
         credits=sorted(credits, key=lambda credit: credit.year, reverse=True),
         awards=sorted(awards, key=lambda award: award.year, reverse=True),
         events=sorted(events, key=lambda event: event.starts_at),

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select, union
+from sqlalchemy import CompoundSelect, select, union
 from sqlalchemy.orm import Session
 
 from marquee.access.age import is_under_13
@@ -42,7 +42,7 @@ def list_consent_texts(profile: StudentProfile) -> list[ConsentText]:
 def announce_profile_hidden(session: Session, profile_id: UUID) -> None:
     """Tells the recruiters whose app is likely to hold the profile to drop it."""
     yesterday = get_today() - timedelta(days=1)
-    recruiter_ids = union(
+    recruiter_ids: CompoundSelect[UUID] = union(
         select(SavedProfile.recruiter_id).where(SavedProfile.profile_id == profile_id),
         select(ProfileVisit.recruiter_id).where(
             ProfileVisit.profile_id == profile_id, ProfileVisit.visited_on >= yesterday

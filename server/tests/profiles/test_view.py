@@ -75,6 +75,15 @@ def test_view_lists_upcoming_events_soonest_first(client, student, recruiter):
     assert [event["title"] for event in upcoming_events] == ["Sooner", "Later"]
 
 
+def test_view_lists_the_latest_season_first(client, student, recruiter):
+    items = [build_stat(season=season) for season in ["Career", "2025-26", "Fall 2026"]]
+    save_section(client, student, "stats", items=items)
+
+    stat_lines = get_view(client, recruiter, student.profile).json()["statLines"]
+
+    assert [line["season"] for line in stat_lines] == ["Fall 2026", "2025-26", "Career"]
+
+
 def test_recruiter_with_an_open_thread_sees_locations(client, factory, student, recruiter):
     factory.create_request(recruiter, student.profile, RequestStatus.ACCEPTED)
 

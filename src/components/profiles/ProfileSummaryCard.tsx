@@ -17,7 +17,7 @@ export function ProfileSummaryCard({ profile }: { profile: ProfileDetail }) {
   return (
     <View className="overflow-hidden rounded-card border border-outline">
       {profile.featuredMedia ? (
-        <MediaPoster item={profile.featuredMedia} icon={icon} className="h-28">
+        <MediaPoster item={profile.featuredMedia} icon={icon} className="h-40">
           {scrim}
         </MediaPoster>
       ) : (
@@ -25,7 +25,7 @@ export function ProfileSummaryCard({ profile }: { profile: ProfileDetail }) {
           {scrim}
         </GradientTile>
       )}
-      <View className="-mt-11 gap-3 px-5 pb-5">
+      <View className="-mt-9 gap-3 px-5 pb-5">
         <ProfileIdentity
           name={displayName}
           photo={profile.photo}

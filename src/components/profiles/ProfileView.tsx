@@ -1,12 +1,11 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ProfileView as ProfileViewData } from '@/api/generated';
 import { FeaturedMedia } from '@/components/media/FeaturedMedia';
 import { MediaGallery } from '@/components/media/MediaGallery';
-import { Chip, ChipRow, Text, toIconName } from '@/components/ui';
-import { joinDetails } from '@/utils/text';
+import { Chip, ChipRow, EmptyState, Text, toIconName } from '@/components/ui';
+import { getFirstName, joinDetails } from '@/utils/text';
 
 import { TEAM_CATEGORY_LABELS } from './labels';
 import { ProfileIdentity } from './view/ProfileIdentity';
@@ -17,25 +16,22 @@ export { ProfileViewSkeleton } from './view/ProfileViewSkeleton';
 
 interface ProfileViewProps extends PropsWithChildren {
   profile: ProfileViewData;
-  /** Buttons drawn over the featured media. */
-  headerLeft?: ReactNode;
-  headerRight?: ReactNode;
   /** For a screen that has its own header and gutter. */
   isEmbedded?: boolean;
+}
+
+function hasContent(profile: ProfileViewData): boolean {
+  const { bio, media, filmLinks, statLines, credits, awards, upcomingEvents } = profile;
+  return [bio, media, filmLinks, statLines, credits, awards, upcomingEvents].some(
+    ({ length }) => length > 0,
+  );
 }
 
 /**
  * A profile as recruiters, leaders and the family's preview show it. The parent scrolls it.
  * `children` go between the bio and the gallery.
  */
-export function ProfileView({
-  profile,
-  headerLeft,
-  headerRight,
-  isEmbedded = false,
-  children,
-}: ProfileViewProps) {
-  const insets = useSafeAreaInsets();
+export function ProfileView({ profile, isEmbedded = false, children }: ProfileViewProps) {
   const galleryItems = profile.media.filter(({ id }) => id !== profile.featuredMedia?.id);
   const tags = [
     ...profile.positionOrFocus,
@@ -50,15 +46,7 @@ export function ProfileView({
         icon={toIconName(profile.disciplineIcon)}
         seed={profile.id}
         className={`${heroHeight} ${isEmbedded ? 'overflow-hidden rounded-t-card' : ''}`}
-      >
-        <View
-          className="flex-row justify-between px-gutter pt-2"
-          style={{ marginTop: isEmbedded ? 0 : insets.top, pointerEvents: 'box-none' }}
-        >
-          <View>{headerLeft}</View>
-          <View>{headerRight}</View>
-        </View>
-      </FeaturedMedia>
+      />
       <View className="-mt-[72px] gap-card px-gutter">
         <ProfileIdentity
           name={profile.displayName}
@@ -77,6 +65,14 @@ export function ProfileView({
         {children}
         {galleryItems.length > 0 && <MediaGallery items={galleryItems} />}
         <ProfileRecords profile={profile} />
+        {!hasContent(profile) && (
+          <EmptyState
+            isCompact
+            icon="hourglass"
+            title="More to come"
+            message={`${getFirstName(profile.displayName)} is still building this profile.`}
+          />
+        )}
       </View>
     </View>
   );

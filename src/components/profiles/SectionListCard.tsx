@@ -15,20 +15,18 @@ export function SectionListCard({ profile }: { profile: ProfileDetail }) {
     <ListCard>
       {listSectionNames(profile).map((name) => {
         const { title, icon, color, getSummary, placeholder } = SECTIONS[name];
-        const missingLabels = missingItems
+        const missingText = missingItems
           .filter(({ section }) => section === name)
-          .map(({ label }) => label)
-          .join(', ');
+          .map(({ phrase }) => phrase)
+          .join(' and ');
         return (
           <ListRow
             key={name}
             icon={icon}
             iconColor={color}
             title={title}
-            subtitle={
-              missingLabels ? `To add: ${missingLabels}` : getSummary(profile) || placeholder
-            }
-            subtitleColor={missingLabels ? 'warning' : 'textMuted'}
+            subtitle={missingText ? `Add ${missingText}` : getSummary(profile) || placeholder}
+            subtitleColor={missingText ? 'warning' : 'textMuted'}
             onPress={() => openSection(name)}
           />
         );

@@ -27,7 +27,7 @@ export const VISIBILITY_LABELS: Record<Visibility, VisibilityLabels> = {
   private: {
     title: 'Private',
     status: 'Private',
-    description: 'Only your family sees the profile.',
+    description: 'Only your family sees it. Programs you join see just the name.',
     icon: 'lock-closed',
     color: 'iconMuted',
   },

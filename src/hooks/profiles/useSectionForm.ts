@@ -53,7 +53,8 @@ export function useSectionForm<Values extends FormikValues, Content>({
       onSaved?.();
       toast.showSuccess('Saved');
       allowLeaving();
-      navigation.goBack();
+      // After the user has left during a slow save, going back would pop another screen.
+      if (navigation.isFocused()) navigation.goBack();
     },
   });
   const { allowLeaving } = useUnsavedChangesGuard(form.dirty);

@@ -1,3 +1,6 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { PendingScreen } from '@/components/profiles/PendingScreen';
 import { ProfileView, ProfileViewSkeleton } from '@/components/profiles/ProfileView';
 import { BackButton, Banner, OfflineBanner, Screen } from '@/components/ui';
@@ -5,6 +8,7 @@ import { useSelectedStudent } from '@/contexts/SelectedStudentContext';
 import { useProfile, useProfilePreview } from '@/hooks/profiles/useProfile';
 
 export function ProfilePreviewScreen() {
+  const insets = useSafeAreaInsets();
   const { profileId } = useSelectedStudent();
   const previewQuery = useProfilePreview(profileId);
   const isFindable = useProfile(profileId).data?.visibility === 'recruiters';
@@ -34,8 +38,13 @@ export function ProfilePreviewScreen() {
   );
 
   return (
-    <Screen header="none" isFullBleed onRefresh={previewQuery.refetch} footer={footer}>
-      <ProfileView profile={previewQuery.data} headerLeft={<BackButton variant="overlay" />} />
-    </Screen>
+    <View className="flex-1">
+      <Screen header="none" isFullBleed onRefresh={previewQuery.refetch} footer={footer}>
+        <ProfileView profile={previewQuery.data} />
+      </Screen>
+      <View className="absolute left-gutter mt-3" style={{ top: insets.top }}>
+        <BackButton variant="overlay" />
+      </View>
+    </View>
   );
 }

@@ -3,30 +3,32 @@ import type { CompletenessItem, ProfileDetail, SectionName, Track } from '@/api/
 export interface MissingItem {
   item: CompletenessItem;
   label: string;
+  /** Completes "Add …". */
+  phrase: string;
   section: SectionName;
 }
 
 type Targets = Record<CompletenessItem, Omit<MissingItem, 'item'>>;
 
 const ATHLETE_TARGETS: Targets = {
-  featured_media: { label: 'Featured clip', section: 'media' },
-  discipline: { label: 'Sport', section: 'basics' },
-  grad_year: { label: 'Grad year', section: 'basics' },
-  position_or_focus: { label: 'Position', section: 'basics' },
-  location: { label: 'Location', section: 'basics' },
-  gpa: { label: 'GPA', section: 'academics' },
-  bio: { label: 'Bio', section: 'bio' },
-  award_or_credit: { label: 'Award', section: 'awards' },
+  featured_media: { label: 'Featured clip', phrase: 'a featured clip', section: 'media' },
+  discipline: { label: 'Sport', phrase: 'a sport', section: 'basics' },
+  grad_year: { label: 'Grad year', phrase: 'a grad year', section: 'basics' },
+  position_or_focus: { label: 'Position', phrase: 'a position', section: 'basics' },
+  location: { label: 'Location', phrase: 'a location', section: 'basics' },
+  gpa: { label: 'GPA', phrase: 'a GPA', section: 'academics' },
+  bio: { label: 'Bio', phrase: 'a short bio', section: 'bio' },
+  award_or_credit: { label: 'Award', phrase: 'an award', section: 'awards' },
 };
 
 const TARGETS_BY_TRACK: Record<Track, Targets> = {
   athlete: ATHLETE_TARGETS,
   creative: {
     ...ATHLETE_TARGETS,
-    featured_media: { label: 'Featured work', section: 'media' },
-    discipline: { label: 'Discipline', section: 'basics' },
-    position_or_focus: { label: 'Focus', section: 'basics' },
-    award_or_credit: { label: 'Credit', section: 'credits' },
+    featured_media: { label: 'Featured work', phrase: 'a featured piece', section: 'media' },
+    discipline: { label: 'Discipline', phrase: 'a discipline', section: 'basics' },
+    position_or_focus: { label: 'Focus', phrase: 'a focus', section: 'basics' },
+    award_or_credit: { label: 'Credit', phrase: 'a credit', section: 'credits' },
   },
 };
 

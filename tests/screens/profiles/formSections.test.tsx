@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { FakeApiError } from '@dev/fakeServer';
-import { fillField, press, selectOption } from '@tests/support/interactions';
+import { fillField, pickDate, press, selectOption } from '@tests/support/interactions';
 
-import { renderSection, SAVE_ROUTE } from './support';
+import { renderProfileTab, renderSection, SAVE_ROUTE } from './support';
 
 const CURRENT_YEAR = new Date().getFullYear();
 
@@ -160,4 +160,16 @@ test('leaving with unsaved edits asks first', async () => {
   await press('Back');
 
   expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+});
+
+test('a parent corrects the birth date', async () => {
+  const { server, profile } = await renderProfileTab({ isParent: true });
+  server.stub('PUT /profiles/:id/birth-date', ({ body }) => Object.assign(profile, body));
+  await press(/^Basics/);
+
+  await press(/^Born/);
+  await pickDate('Birth date', '2011-05-06');
+  await press('Save birth date');
+
+  expect(await screen.findByText('Born May 6, 2011')).toBeOnTheScreen();
 });

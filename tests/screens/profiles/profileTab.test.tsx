@@ -30,7 +30,7 @@ describe('the section list', () => {
   test('names what a section still needs', async () => {
     await renderProfileTab();
 
-    expect(await screen.findByText('To add: Position, Location')).toBeOnTheScreen();
+    expect(await screen.findByText('Add a position and a location')).toBeOnTheScreen();
   });
 
   test('loads on Retry after a failure', async () => {

@@ -16,7 +16,9 @@ interface ProfileOptions {
 export async function renderFamilyApp({ student, sections, isParent }: ProfileOptions = {}) {
   const user = isParent ? buildParent([buildManagedStudent(student)]) : buildStudent(student);
   const server = createFakeServer();
+  server.stub('GET /profiles/:id/media', () => ({ items: [], photoMediaId: null }));
   const profile = addProfile(server, user.students[0], sections);
+  profile.canChangeBirthDate = user.role === 'parent' && profile.canEdit;
   return { ...(await renderApp({ user, server })), profile };
 }
 

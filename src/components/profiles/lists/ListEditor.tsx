@@ -42,7 +42,7 @@ export function ListEditor<Input extends Identified, Item extends Input>({
 
   return (
     <EditorScreen title={title} profile={profile} section={list.section} footer={footer}>
-      {items.length === 0 && <EmptyState {...list.empty} />}
+      {items.length === 0 && <EmptyState {...list.empty} isCompact />}
       {groupItems(items, (item) => list.getGroupTitle?.(item) ?? '').map((group) => (
         <ListCard key={group.title} title={group.title}>
           {group.items.map((item) => (

@@ -9,10 +9,8 @@ import { zScheduleEventInput } from '@/api/generated/zod.gen';
 import { FormDateField, FormTextField } from '@/components/ui';
 import { getMaxLength } from '@/services/profiles/fieldSchemas';
 import { eventSchema } from '@/services/profiles/itemSchemas';
-import { formatDateTime } from '@/utils/dates';
-import { joinDetails } from '@/utils/text';
 
-import { DateTile } from '../view/DateTile';
+import { describeEvent } from '../view/describeEvent';
 import type { ListDefinition } from './types';
 
 function EventFields() {
@@ -52,10 +50,6 @@ export const eventList: ListDefinition<ScheduleEventInput, ScheduleEventResponse
   createValues: () => ({ title: '', startsAt: null, location: '' }),
   toValues: (event) => event,
   Fields: EventFields,
-  describeItem: ({ title, startsAt, location }) => ({
-    leading: <DateTile date={startsAt} />,
-    title,
-    subtitle: joinDetails(formatDateTime(startsAt), location),
-  }),
+  describeItem: describeEvent,
   getGroupTitle: ({ startsAt }) => (isFuture(startsAt) ? 'Coming up' : 'Past'),
 };

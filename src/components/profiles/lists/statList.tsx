@@ -91,7 +91,7 @@ export const statList: ListDefinition<StatLineInput, StatLineResponse> = {
   request: updateStatsSection,
   schema: statSchema,
   createValues: (items) => ({
-    season: items.at(-1)?.season ?? `${getYear(new Date())} season`,
+    season: items.at(0)?.season ?? `${getYear(new Date())} season`,
     label: '',
     value: '',
     featured: false,

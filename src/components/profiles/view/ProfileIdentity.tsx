@@ -4,8 +4,11 @@ import { resolveApiUrl } from '@/api/client';
 import type { MediaResponse } from '@/api/generated';
 import { Avatar, Text } from '@/components/ui';
 
-const AVATAR_SIZE = 68;
 const LONG_NAME_LENGTH = 20;
+const SIZES = {
+  regular: { avatar: 68, name: 'title' },
+  longName: { avatar: 52, name: 'subheading' },
+} as const;
 
 interface ProfileIdentityProps {
   name: string;
@@ -14,16 +17,18 @@ interface ProfileIdentityProps {
 }
 
 export function ProfileIdentity({ name, photo, details }: ProfileIdentityProps) {
+  const sizes = name.length > LONG_NAME_LENGTH ? SIZES.longName : SIZES.regular;
+
   return (
     <View className="flex-row items-center gap-3 pt-2">
       <Avatar
         name={name}
-        size={AVATAR_SIZE}
+        size={sizes.avatar}
         imageUrl={photo?.posterUrl && resolveApiUrl(photo.posterUrl)}
         cacheKey={photo ? `poster:${photo.id}` : undefined}
       />
       <View className="flex-1">
-        <Text role="heading" variant={name.length > LONG_NAME_LENGTH ? 'heading' : 'title'}>
+        <Text role="heading" variant={sizes.name}>
           {name}
         </Text>
         <Text color="textMuted">{details}</Text>

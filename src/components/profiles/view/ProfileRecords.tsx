@@ -4,10 +4,8 @@ import { View } from 'react-native';
 import type { FilmLinkResponse, ProfileView, StatLineResponse } from '@/api/generated';
 import { ListRow, Text, useToast } from '@/components/ui';
 import { groupItems } from '@/services/profiles/sections';
-import { formatDateTime } from '@/utils/dates';
-import { joinDetails } from '@/utils/text';
 
-import { DateTile } from './DateTile';
+import { describeEvent } from './describeEvent';
 import { RecordCard } from './RecordCard';
 
 /** The cards below the gallery. */
@@ -62,15 +60,7 @@ export function ProfileRecords({ profile }: { profile: ProfileView }) {
       <RecordCard
         title="Coming up"
         items={profile.upcomingEvents}
-        renderItem={({ id, title, startsAt, location }) => (
-          <ListRow
-            key={id}
-            leading={<DateTile date={startsAt} />}
-            title={title}
-            subtitle={joinDetails(formatDateTime(startsAt), location)}
-            titleLines={6}
-          />
-        )}
+        renderItem={(event) => <ListRow key={event.id} {...describeEvent(event)} titleLines={6} />}
       />
       <RecordCard
         title="School"
