@@ -1,6 +1,7 @@
 // Prepares the development database, then runs the server's processes and Metro until Ctrl-C.
 import { spawnSync } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
+import { PassThrough } from 'node:stream';
 
 import { concurrently } from 'concurrently';
 
@@ -43,7 +44,14 @@ console.log(`API:             ${publicUrl}`);
 console.log('Sign-in codes:   http://127.0.0.1:8025/');
 if (hasMetro) console.log('Browser preview: http://localhost:8081/');
 
+// Ctrl-C reaches each process twice, from the terminal and from concurrently, and the second
+// interrupt makes Python print a traceback.
+const outputStream = new PassThrough();
+outputStream.pipe(process.stdout);
+process.once('SIGINT', () => outputStream.unpipe().resume());
+
 const { result } = concurrently(commands, {
+  outputStream,
   killOthersOn: ['success', 'failure'],
   successCondition: 'first',
   prefixColors: ['auto'],

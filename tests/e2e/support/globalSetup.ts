@@ -18,8 +18,8 @@ async function startPreview(): Promise<() => Promise<void>> {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'marquee-preview-'));
   await promisify(execFile)(
     'npx',
-    ['expo', 'export', './dev', '--platform', 'web', '--output-dir', outputDirectory],
-    { env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
+    ['expo', 'export', '--platform', 'web', '--output-dir', outputDirectory],
+    { cwd: 'dev', env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
   );
 
   const server = createServer(sirv(outputDirectory, { single: true })).listen(0, '127.0.0.1');
