@@ -12,7 +12,11 @@ from marquee.access.profiles import matches_condition
 from marquee.accounts.service import SETUP_PERIOD
 from marquee.core.clock import get_now
 from marquee.core.errors import InvalidInputError, NotFoundError
-from marquee.families.service import publish_family_change, remove_parent_link
+from marquee.families.service import (
+    ensure_editing_parent,
+    publish_family_change,
+    remove_parent_link,
+)
 from marquee.media.service import delete_media_item
 from marquee.messaging.anonymization import remove_message_text, remove_request_text
 from marquee.messaging.service import close_threads
@@ -76,6 +80,7 @@ def resolve_report(
 def correct_birth_date(session: Session, admin: Caller, report_id: UUID, birth_date: date) -> None:
     profile = load_reported_profile(session, reports.load_report(session, report_id))
     change_birth_date(session, profile, birth_date)
+    ensure_editing_parent(session, profile)
     if is_under_13(birth_date) and not matches_condition(session, profile.id, HAS_PARENT):
         close_threads(session, profile.id)
         profile.purge_at = profile.purge_at or get_now() + SETUP_PERIOD

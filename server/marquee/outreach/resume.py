@@ -31,7 +31,7 @@ class Resume:
     name: str
     headline: str
     subheadline: str
-    is_centered: bool
+    track: Track
     # Values with their labels, shown large under the name.
     key_figures: list[tuple[str, str]]
     summary: str
@@ -83,7 +83,7 @@ def build_resume(view: ProfileView, time_zone: ZoneInfo) -> Resume:
         name=view.display_name,
         headline=join_details(view.discipline_label, *view.position_or_focus),
         subheadline=join_details(format_class(view), view.location),
-        is_centered=not is_athlete,
+        track=view.track,
         key_figures=[(stat.value, stat.label) for stat in view.featured_stats if is_athlete],
         summary=view.bio,
         sections=[section for section in sections if section.rows],

@@ -8,6 +8,7 @@ import fontpkg
 from fpdf import FPDF
 from fpdf.enums import Align
 
+from marquee.models.profiles import Track
 from marquee.outreach.resume import Resume, ResumeRow, ResumeSection
 
 INK = "#181727"
@@ -15,7 +16,9 @@ MUTED = "#5B5C70"
 ACCENT = "#5D3EDA"
 RULE = "#D9D9E3"
 MARGIN_MM = 18
-LEAD_WIDTH_MM = 58
+# The first column holds seasons for an athlete, and long production titles for an artist.
+LEAD_WIDTHS_MM = {Track.ATHLETE: 50, Track.CREATIVE: 96}
+COLUMN_GAP_MM = 4
 ASIDE_WIDTH_MM = 28
 ROW_HEIGHT_MM = 5
 ROW_GAP_MM = 1.2
@@ -23,8 +26,9 @@ HEADING_HEIGHT_MM = 14
 
 
 class ResumePage(FPDF):
-    def __init__(self) -> None:
+    def __init__(self, track: Track) -> None:
         super().__init__(format="letter")
+        self.lead_width = LEAD_WIDTHS_MM[track]
         # Unlike Poppins, this family has every Latin accent. Noto adds Greek and Cyrillic.
         self.add_font("body", "", fontpkg.path("Be Vietnam Pro", weight=400))
         self.add_font("body", "B", fontpkg.path("Be Vietnam Pro", weight=600))
@@ -49,7 +53,7 @@ class ResumePage(FPDF):
             self.multi_cell(0, height, text, align=align, new_x="LMARGIN", new_y="NEXT")
 
     def write_header(self, resume: Resume) -> None:
-        align = Align.C if resume.is_centered else Align.L
+        align = Align.C if resume.track == Track.CREATIVE else Align.L
         self.set_style(26, INK, is_bold=True)
         self.write_block(resume.name, 12, align)
         self.set_style(12, ACCENT, is_bold=True)
@@ -67,9 +71,11 @@ class ResumePage(FPDF):
             width = self.epw / len(key_figures)
             self.set_xy(self.l_margin + index * width, top + 5)
             self.set_style(18, INK, is_bold=True)
-            self.multi_cell(width - 4, 8, value, align=Align.L, new_x="LEFT", new_y="NEXT")
+            self.multi_cell(
+                width - COLUMN_GAP_MM, 8, value, align=Align.L, new_x="LEFT", new_y="NEXT"
+            )
             self.set_style(9, MUTED)
-            self.multi_cell(width - 4, ROW_HEIGHT_MM, label, align=Align.L)
+            self.multi_cell(width - COLUMN_GAP_MM, ROW_HEIGHT_MM, label, align=Align.L)
             bottom = max(bottom, self.y)
         self.set_y(bottom)
 
@@ -84,10 +90,10 @@ class ResumePage(FPDF):
     def list_cells(self, row: ResumeRow) -> list[tuple[str, float, str, bool, Align]]:
         """Each cell is its text, width, color, boldness and alignment."""
         aside_width = ASIDE_WIDTH_MM if row.aside else 0
-        lead_width = LEAD_WIDTH_MM if row.detail else self.epw - aside_width
+        lead_width = self.lead_width if row.detail else self.epw - aside_width
         cells = [
-            (row.lead, lead_width, INK, bool(row.detail), Align.L),
-            (row.detail, self.epw - lead_width - aside_width, INK, False, Align.L),
+            (row.lead, lead_width - COLUMN_GAP_MM, INK, bool(row.detail), Align.L),
+            (row.detail, self.epw - lead_width - aside_width - COLUMN_GAP_MM, INK, False, Align.L),
             (row.aside, aside_width, MUTED, False, Align.R),
         ]
         return [cell for cell in cells if cell[1] > 0]
@@ -105,6 +111,7 @@ class ResumePage(FPDF):
         for text, width, color, is_bold, align in self.list_cells(row):
             self.set_style(9.5, color, is_bold=is_bold)
             self.multi_cell(width, ROW_HEIGHT_MM, text, align=align, new_x="RIGHT", new_y="TOP")
+            self.x += COLUMN_GAP_MM
         self.set_y(bottom)
 
     def fit_sections(self, sections: list[ResumeSection]) -> list[ResumeSection]:
@@ -122,7 +129,7 @@ class ResumePage(FPDF):
 
 
 def render_resume(resume: Resume) -> bytes:
-    page = ResumePage()
+    page = ResumePage(resume.track)
     page.set_title(f"{resume.name}, résumé")
     page.write_header(resume)
     for section in page.fit_sections(resume.sections):

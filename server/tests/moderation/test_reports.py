@@ -193,3 +193,14 @@ def test_opening_a_report_is_logged(client, session, admin, message_report_path)
     assert session.execute(select(AdminAction.admin_id, AdminAction.action)).all() == [
         (admin.user.id, "view_report")
     ]
+
+
+def test_correction_to_under_13_leaves_a_parent_who_can_decide(
+    client, factory, admin, student, profile_report_path
+):
+    parent = factory.create_parent(student.profile, can_edit=False)
+    correction = {"birthDate": get_latest_birth_date(12).isoformat()}
+
+    client.put(f"{profile_report_path}/birth-date", json=correction, headers=admin.headers)
+
+    assert client.get("/me", headers=parent.headers).json()["students"][0]["canDecide"]

@@ -2,11 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
 import type { Outreach } from '@/api/generated';
-import { createFakeServer } from '@dev/fakeServer';
 import { buildApplication, buildOutreach } from '@tests/support/factories/outreach';
 import { buildManagedStudent, buildParent, buildStudent } from '@tests/support/factories/users';
 import { fillField, openTab, press } from '@tests/support/interactions';
-import { renderApp } from '@tests/support/renderApp';
+import { createFakeServer, renderApp } from '@tests/support/renderApp';
 
 const APPLICATION_ROUTE = '/profiles/:id/applications/:applicationId';
 const SHARE_LINK = { url: 'https://marquee.example/share/abc', expiresAt: '2040-01-01T12:00:00Z' };
