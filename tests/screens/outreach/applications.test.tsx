@@ -53,7 +53,7 @@ test('a minor without a parent is told why there is no link', async () => {
 
 test('a view-only parent can turn a link off', async () => {
   const application = buildApplication({ shareLink: SHARE_LINK });
-  const parent = buildParent({ students: [buildManagedStudent({ canEdit: false })] });
+  const parent = buildParent([buildManagedStudent({ canEdit: false })]);
   const { server } = await renderApplications({ applications: [application] }, parent);
   server.stub(`DELETE ${APPLICATION_ROUTE}/share-link`, () =>
     buildOutreach({ applications: [{ ...application, shareLink: null }] }),
