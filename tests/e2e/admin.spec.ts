@@ -50,6 +50,7 @@ test('a student reports a wrong parent link, and an admin removes it', async ({
   await adminApp.press(parentName);
   await expect(adminApp.getText(`${parentName} is linked as a parent`)).toBeVisible();
   await adminApp.expectNoAccessibilityViolations();
+  await adminApp.press('Resolve report');
   await adminApp.press('Remove link');
   await adminApp.press('Confirm');
   await expect(adminApp.getText('Removed, and the report is closed')).toBeVisible();

@@ -34,6 +34,7 @@ test('a new parent opens a child’s invitation link, signs in and accepts', asy
   await parentApp.press('Accept invitation');
 
   await expect(parentApp.page.getByRole('tab', { name: /^Riley/ })).toBeVisible();
+  await parentApp.expectNoAccessibilityViolations();
   // The child's app learns of the link by polling.
   await expect(childApp.page.getByTestId('tab-Home')).toBeVisible({ timeout: 30_000 });
 });

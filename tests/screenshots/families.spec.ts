@@ -45,7 +45,7 @@ test('accepting an invitation', async ({ app, capture }) => {
   await app.press('I have an invitation code');
   await app.fillField('Invitation code', 'WRONG-CODE2');
   await app.press('Continue');
-  await expect(app.getText('has expired or was already used')).toBeVisible();
+  await expect(app.getText('may have expired or been used')).toBeVisible();
   await capture('enter-code-error', { small: true });
 
   await app.fillField('Invitation code', await waitForInvitationCode(account.email));

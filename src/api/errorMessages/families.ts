@@ -6,7 +6,7 @@ export const familiesMessages = {
   family_invitation_email_mismatch:
     'This invitation went to a different email. Sign in with that one, or ask for a new invitation.',
   family_invitation_invalid:
-    'That invitation has expired or was already used. Check the code, or ask for a new one.',
+    'We can’t find that invitation. It may have expired or been used, so ask for a new one.',
   family_invitation_limit_reached: 'That’s 10 invitations today, the limit. Try again tomorrow.',
   new_account_required:
     'This email already has a Marquee account. Ask your parent to invite a different one.',

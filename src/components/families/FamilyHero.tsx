@@ -17,7 +17,7 @@ export function FamilyHero({ name, icon, title, message }: FamilyHeroProps) {
     <View className="items-center gap-4 pb-2">
       <View className="flex-row items-center rounded-full border border-outline py-2 pl-3 pr-2">
         <Avatar name={name} size={CIRCLE_SIZE} />
-        <View className="-ml-4 rounded-full bg-background p-1">
+        <View className="-ml-3 rounded-full bg-background p-1">
           <View
             className="items-center justify-center rounded-full bg-accent"
             style={{ width: CIRCLE_SIZE, height: CIRCLE_SIZE }}

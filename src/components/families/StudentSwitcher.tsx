@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import type { ManagedStudent } from '@/api/generated';
 import { Avatar, ChipRow, Icon, IconButton, Text } from '@/components/ui';
@@ -17,17 +17,19 @@ export function StudentSwitcher() {
 
   return (
     <ChipRow isScrollable>
-      {students.map((student) => (
-        <StudentTab
-          key={student.profileId}
-          student={student}
-          isSelected={student.profileId === selectedStudent?.profileId}
-          onPress={() => {
-            playSelectionHaptic();
-            selectStudent(student.profileId);
-          }}
-        />
-      ))}
+      <View role="tablist" aria-label="Your students" className="flex-row gap-2">
+        {students.map((student) => (
+          <StudentTab
+            key={student.profileId}
+            student={student}
+            isSelected={student.profileId === selectedStudent?.profileId}
+            onPress={() => {
+              playSelectionHaptic();
+              selectStudent(student.profileId);
+            }}
+          />
+        ))}
+      </View>
       <IconButton
         icon="add"
         label="Add a student"

@@ -136,8 +136,8 @@ function MembershipEvidence({ membership }: { membership: MembershipReview }) {
       />
       <ListRow
         icon="link"
-        title={staffUrl.replace(/^https?:\/\//, '')}
-        titleLines={3}
+        title={new URL(staffUrl).hostname}
+        titleLines={0}
         subtitle="Open staff page"
         subtitleColor="accentText"
         trailing={<Icon name="open-outline" size={18} color="iconMuted" />}

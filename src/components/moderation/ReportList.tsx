@@ -41,13 +41,14 @@ const ReportCard = memo(function ReportCard({ report }: { report: ReportSummary 
             {joinDetails(label, formatTimestamp(report.createdAt))}
           </Text>
         </View>
-        {report.resolution ? (
-          <StatusTag {...RESOLUTION_TAGS[report.resolution]} />
-        ) : (
-          <Icon name="chevron-forward" size={18} color="iconMuted" />
-        )}
+        <Icon name="chevron-forward" size={18} color="iconMuted" />
       </View>
       <Text numberOfLines={3}>{report.reason}</Text>
+      {report.resolution && (
+        <View className="flex-row">
+          <StatusTag {...RESOLUTION_TAGS[report.resolution]} />
+        </View>
+      )}
     </Card>
   );
 });

@@ -30,7 +30,7 @@ const SuspensionRow = memo(function SuspensionRow({ suspension }: { suspension: 
     <ListRow
       leading={<Avatar name={displayName} size={40} />}
       title={displayName}
-      subtitle={joinDetails(roleLabels[role], `Since ${formatShortDate(suspendedAt)}`)}
+      subtitle={joinDetails(roleLabels[role], formatShortDate(suspendedAt))}
       trailing={
         <Button
           key={id}

@@ -83,7 +83,7 @@ export function describeResolution(
       return {
         label: 'Dismiss report',
         icon: 'checkmark-done',
-        consequence: 'Closes the report and changes nothing else.',
+        consequence: 'Nothing changes for anyone.',
         successMessage: 'Report dismissed',
       };
     case 'content_removed':

@@ -4,9 +4,8 @@ import { z } from 'zod';
 
 import { findFamilyInvitationMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { zFamilyInvitationCode } from '@/api/generated/zod.gen';
-import { FamilyHero } from '@/components/families/FamilyHero';
 import { FamilyInvitationsCard } from '@/components/families/FamilyInvitationsCard';
-import { Button, ErrorBanner, Form, FormTextField, Screen } from '@/components/ui';
+import { Button, EmptyState, ErrorBanner, Form, FormTextField, Screen } from '@/components/ui';
 import { useCurrentUser } from '@/contexts/CurrentUserContext';
 import { useZodForm } from '@/hooks/useZodForm';
 
@@ -14,7 +13,7 @@ const codeSchema = z.object({ code: z.string().trim().min(1, 'Enter the code fro
 
 export function AcceptInvitationScreen() {
   const navigation = useNavigation();
-  const { displayName, email } = useCurrentUser();
+  const { email } = useCurrentUser();
   const findInvitation = useMutation(findFamilyInvitationMutation());
 
   const form = useZodForm({
@@ -28,8 +27,8 @@ export function AcceptInvitationScreen() {
 
   return (
     <Screen title="Invitation" header="back">
-      <FamilyHero
-        name={displayName || email}
+      <EmptyState
+        isCompact
         icon="key"
         title="Enter your code"
         message={`Look for it in the invitation that we emailed to ${email}.`}

@@ -59,12 +59,6 @@ export function AddStudentScreen() {
       title="Add a student"
       header={isSetupStep ? 'large' : 'back'}
       headerRight={isSetupStep && <SetupMenuButton />}
-      footer={
-        <>
-          <ErrorBanner error={form.submitError} />
-          <Button label="Create profile" onPress={form.submitForm} />
-        </>
-      }
     >
       <FamilyInvitationsCard />
       <ListCard>
@@ -79,6 +73,8 @@ export function AddStudentScreen() {
       <Form form={form}>
         <NewProfileFields isForChild />
         <GuardianStatementField />
+        <ErrorBanner error={form.submitError} />
+        <Button label="Create profile" onPress={form.submitForm} />
       </Form>
     </Screen>
   );

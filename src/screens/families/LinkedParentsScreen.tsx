@@ -1,5 +1,5 @@
 import { LinkedParentsContent } from '@/components/families/LinkedParentsContent';
-import { QueryState, Screen, SkeletonRows } from '@/components/ui';
+import { QueryState, Screen, Skeleton, SkeletonCard, SkeletonGroup } from '@/components/ui';
 import { useSelectedStudent } from '@/contexts/SelectedStudentContext';
 import { useFamily } from '@/hooks/families/useFamily';
 
@@ -9,7 +9,16 @@ export function LinkedParentsScreen() {
 
   return (
     <Screen title="Linked parents" header="back" onRefresh={familyQuery.refetch}>
-      <QueryState query={familyQuery} skeleton={<SkeletonRows count={2} />}>
+      <QueryState
+        query={familyQuery}
+        skeleton={
+          <SkeletonGroup>
+            <Skeleton className="h-20 rounded-button" />
+            <SkeletonCard lineCount={4} />
+            <Skeleton className="h-[52px] rounded-button" />
+          </SkeletonGroup>
+        }
+      >
         {(family) => <LinkedParentsContent student={student} family={family} />}
       </QueryState>
     </Screen>

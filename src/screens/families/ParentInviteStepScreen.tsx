@@ -11,6 +11,7 @@ export function ParentInviteStepScreen() {
   const { profileId, displayName } = useSelectedStudent();
   const familyQuery = useFamily(profileId);
   const refreshCurrentUser = useRefreshCurrentUser();
+  const firstName = getFirstName(displayName);
   const isWaiting = Boolean(familyQuery.data?.invitations.length);
 
   return (
@@ -21,16 +22,16 @@ export function ParentInviteStepScreen() {
     >
       {isWaiting ? (
         <FamilyHero
-          name={displayName}
+          name={firstName}
           icon="paper-plane"
           title="Now it’s their turn"
           message="Ask them to check their email. Marquee opens for you as soon as they accept."
         />
       ) : (
         <FamilyHero
-          name={displayName}
+          name={firstName}
           icon="heart"
-          title={`One more step, ${getFirstName(displayName)}`}
+          title={`One more step, ${firstName}`}
           message="Students your age use Marquee with a parent or guardian. We’ll email yours an invitation."
         />
       )}

@@ -3,7 +3,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { ReportedFamilyCard } from '@/components/moderation/ReportedFamilyCard';
 import { ReportedMediaCard } from '@/components/moderation/ReportedMediaCard';
 import { ReportOverview } from '@/components/moderation/ReportOverview';
-import { ResolutionList } from '@/components/moderation/ResolutionList';
+import { ResolveButton } from '@/components/moderation/ResolveButton';
 import { QueryState, Screen, SkeletonCard, SkeletonGroup, SkeletonRows } from '@/components/ui';
 import { useReport } from '@/hooks/moderation/useAdminQueues';
 
@@ -11,7 +11,12 @@ export function ReportDetailScreen({ route }: StaticScreenProps<{ reportId: stri
   const query = useReport(route.params.reportId);
 
   return (
-    <Screen title="Report" header="back" onRefresh={query.refetch}>
+    <Screen
+      title="Report"
+      header="back"
+      onRefresh={query.refetch}
+      footer={query.data?.status === 'open' && <ResolveButton report={query.data} />}
+    >
       <QueryState
         query={query}
         skeleton={
@@ -31,7 +36,6 @@ export function ReportDetailScreen({ route }: StaticScreenProps<{ reportId: stri
                 <ReportedFamilyCard reportId={report.id} profile={report.profile} />
               </>
             )}
-            {report.status === 'open' && <ResolutionList report={report} />}
           </>
         )}
       </QueryState>

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Me } from '@/api/generated';
-import { createFakeServer } from '@dev/fakeServer';
 import { buildNewUser } from '@dev/fakeServer/routes/accounts';
 import { buildReceivedInvitation } from '@tests/support/factories/families';
 import {
@@ -11,7 +10,7 @@ import {
   buildStudent,
 } from '@tests/support/factories/users';
 import { fillField, press } from '@tests/support/interactions';
-import { renderApp } from '@tests/support/renderApp';
+import { createFakeServer, renderApp } from '@tests/support/renderApp';
 
 const LINK = 'marquee://invitations/ABCDE-23456';
 const LOOKUP_ROUTE = 'POST /family-invitations/lookup';
@@ -32,7 +31,7 @@ async function renderInvitee(user: Me, invitation = buildReceivedInvitation()) {
 
 test('a parent who accepts a link lands on the new student', async () => {
   const { app } = await renderInvitee(buildParent());
-  await app.openLink(LINK);
+  app.openLink(LINK);
 
   await press(GUARDIAN_STATEMENT, 'checkbox');
   await press('Accept invitation');
@@ -42,7 +41,7 @@ test('a parent who accepts a link lands on the new student', async () => {
 
 test('nothing is accepted without the guardian statement', async () => {
   const { app, server } = await renderInvitee(buildParent());
-  await app.openLink(LINK);
+  app.openLink(LINK);
 
   await press('Accept invitation');
 
@@ -76,7 +75,7 @@ test('a student claims the profile that their parent started', async () => {
     server.stub('GET /me', () => student);
     return { profileId: student.students[0].profileId };
   });
-  await app.openLink(LINK);
+  app.openLink(LINK);
 
   await press('This is me');
 
@@ -100,7 +99,7 @@ test.each([
   const { app, server } = await renderInvitee(buildParent());
   server.stubError(LOOKUP_ROUTE, status, code);
 
-  await app.openLink(LINK);
+  app.openLink(LINK);
 
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
 });
@@ -108,7 +107,7 @@ test.each([
 test('a recruiter is told that only a parent account can accept', async () => {
   const { app } = await renderInvitee(buildRecruiter());
 
-  await app.openLink(LINK);
+  app.openLink(LINK);
 
   expect(await screen.findByText(/Only a parent account can accept/)).toBeOnTheScreen();
   expect(screen.queryByText('Accept invitation')).toBeNull();
@@ -117,7 +116,7 @@ test('a recruiter is told that only a parent account can accept', async () => {
 test('declining returns to the previous screen', async () => {
   const { app, server } = await renderInvitee(buildNewUser('ana@example.com'));
   server.stub('DELETE /family-invitations/:id', () => undefined);
-  await app.openLink(LINK);
+  app.openLink(LINK);
 
   await press('Decline');
   await press('Decline invitation');

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Family, Me } from '@/api/generated';
-import { createFakeServer } from '@dev/fakeServer';
 import {
   buildFamily,
   buildLinkedParent,
@@ -9,13 +8,13 @@ import {
 } from '@tests/support/factories/families';
 import { buildManagedStudent, buildParent, buildStudent } from '@tests/support/factories/users';
 import { fillField, press } from '@tests/support/interactions';
-import { renderApp } from '@tests/support/renderApp';
+import { createFakeServer, renderApp } from '@tests/support/renderApp';
 
 async function renderLinkedParents(user: Me, family: Family) {
   const server = createFakeServer();
   server.stub('GET /profiles/:id/family', () => family);
   const app = await renderApp({ user, server });
-  await app.navigate('LinkedParents');
+  app.navigate('LinkedParents');
   return server;
 }
 

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeServer, FakeApiError } from '@dev/fakeServer';
+import { FakeApiError } from '@dev/fakeServer';
 import { buildFamily, buildSentInvitation } from '@tests/support/factories/families';
 import { buildStudent } from '@tests/support/factories/users';
 import { fillField, press } from '@tests/support/interactions';
-import { renderApp } from '@tests/support/renderApp';
+import { createFakeServer, renderApp } from '@tests/support/renderApp';
 
 const INVITE_ROUTE = 'POST /profiles/:id/parent-invitations';
 

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeServer } from '@dev/fakeServer';
 import { buildFamily, buildLinkedParent } from '@tests/support/factories/families';
 import { buildManagedStudent, buildParent, buildStudent } from '@tests/support/factories/users';
 import { press } from '@tests/support/interactions';
-import { renderApp } from '@tests/support/renderApp';
+import { createFakeServer, renderApp } from '@tests/support/renderApp';
 
 const maya = buildManagedStudent();
 const leo = buildManagedStudent({ displayName: 'Leo Torres' });
@@ -15,7 +14,7 @@ test('other screens follow the student that a parent selects', async () => {
   const app = await renderApp({ user: buildParent([maya, leo]), server });
 
   await press('Leo Torres', 'tab');
-  await app.navigate('LinkedParents');
+  app.navigate('LinkedParents');
 
   expect(await screen.findByText('Leo’s parents')).toBeOnTheScreen();
 });

@@ -1,10 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createFakeServer } from '@dev/fakeServer';
 import { buildMembershipReview } from '@tests/support/factories/moderation';
 import { buildAdmin } from '@tests/support/factories/users';
 import { press } from '@tests/support/interactions';
-import { renderApp } from '@tests/support/renderApp';
+import { createFakeServer, renderApp } from '@tests/support/renderApp';
 
 const VERIFY_ROUTE = 'POST /admin/memberships/:id/verify';
 const REJECT_ROUTE = 'POST /admin/memberships/:id/reject';

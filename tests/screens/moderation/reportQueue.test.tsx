@@ -3,11 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 
 import type { ReportedProfile, Suspension } from '@/api/generated';
-import { createFakeServer } from '@dev/fakeServer';
 import { buildReport } from '@tests/support/factories/moderation';
 import { buildAdmin } from '@tests/support/factories/users';
 import { openTab, pickDate, press } from '@tests/support/interactions';
-import { renderApp } from '@tests/support/renderApp';
+import { createFakeServer, renderApp } from '@tests/support/renderApp';
 
 const RESOLVE_ROUTE = 'POST /admin/reports/:id/resolve';
 
@@ -54,6 +53,7 @@ test.each([
 ])('“%s” closes the report as %s', async (label, resolution) => {
   const server = await openReport();
 
+  await press('Resolve report');
   await press(label);
   await press('Confirm');
 
@@ -64,8 +64,9 @@ test.each([
 test('only the resolutions that the server allows are offered', async () => {
   await openReport(buildReport({ allowedResolutions: ['dismissed'] }));
 
-  await screen.findByText('Dismiss report');
+  await press('Resolve report');
 
+  expect(await screen.findByText('Dismiss report')).toBeOnTheScreen();
   expect(screen.queryByText('Suspend account')).toBeNull();
 });
 

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeServer } from '@dev/fakeServer';
 import { buildFamily, buildLinkedParent } from '@tests/support/factories/families';
 import { buildStudent } from '@tests/support/factories/users';
 import { fillField, pickDate, press } from '@tests/support/interactions';
-import { renderApp } from '@tests/support/renderApp';
+import { createFakeServer, renderApp } from '@tests/support/renderApp';
 
 const student = buildStudent();
 const parent = buildLinkedParent();
@@ -13,7 +12,7 @@ async function renderLinkedParents() {
   const server = createFakeServer();
   server.stub('GET /profiles/:id/family', () => buildFamily({ parents: [parent] }));
   const app = await renderApp({ user: student, server });
-  await app.navigate('LinkedParents');
+  app.navigate('LinkedParents');
   return server;
 }
 

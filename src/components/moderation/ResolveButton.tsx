@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
 import type { ReportDetail, ReportResolution } from '@/api/generated';
-import { ListCard, ListRow, Spinner } from '@/components/ui';
+import { ActionSheet, Button } from '@/components/ui';
 import { useResolveReport } from '@/hooks/moderation/useAdminActions';
 import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 
 import { describeResolution } from './reportText';
 
-export function ResolutionList({ report }: { report: ReportDetail }) {
+export function ResolveButton({ report }: { report: ReportDetail }) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const navigation = useNavigation();
   const resolveReport = useResolveReport();
   const runConfirmedAction = useConfirmedAction();
@@ -28,25 +30,31 @@ export function ResolutionList({ report }: { report: ReportDetail }) {
     if (isResolved && navigation.isFocused()) navigation.goBack();
   }
 
-  const { isPending } = resolveReport;
+  const actions = report.allowedResolutions.map((resolution) => {
+    const { label, icon, consequence } = describeResolution(report, resolution);
+    return {
+      label,
+      icon,
+      description: consequence,
+      isDestructive: resolution !== 'dismissed',
+      onPress: () => confirmResolution(resolution),
+    };
+  });
+
   return (
-    <ListCard title="Your decision" accessory={isPending && <Spinner label="Saving" />}>
-      {report.allowedResolutions.map((resolution) => {
-        const { label, icon, consequence } = describeResolution(report, resolution);
-        return (
-          <ListRow
-            key={resolution}
-            icon={icon}
-            iconColor="success"
-            title={label}
-            subtitle={consequence}
-            accessibilityLabel={label}
-            isDestructive={resolution !== 'dismissed'}
-            hasChevron
-            onPress={isPending ? undefined : () => void confirmResolution(resolution)}
-          />
-        );
-      })}
-    </ListCard>
+    <>
+      <Button
+        label="Resolve report"
+        isLoading={resolveReport.isPending}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <ActionSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title="Your decision"
+        subtitle="Each of these closes the report."
+        actions={actions}
+      />
+    </>
   );
 }
