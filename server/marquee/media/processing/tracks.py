@@ -1,6 +1,8 @@
 """Writers that move one source stream into an MP4, by copying or by encoding."""
 
 from collections.abc import Mapping
+from contextlib import suppress
+from fractions import Fraction
 from typing import Any, Protocol
 
 import av
@@ -43,8 +45,10 @@ class AacTrack:
         )
 
     def write_packet(self, packet: av.Packet[Any] | None) -> None:
-        for frame in self._source_stream.decode(packet):
-            self._output.mux(self._stream.encode(frame))
+        # Players skip a damaged audio packet too; MP3 files often carry a few.
+        with suppress(av.InvalidDataError):
+            for frame in self._source_stream.decode(packet):
+                self._output.mux(self._stream.encode(frame))
 
     def flush(self) -> None:
         self.write_packet(None)
@@ -57,10 +61,21 @@ def create_audio_track(source_stream: av.AudioStream, output: OutputContainer) -
     return AacTrack(source_stream, output)
 
 
+def shift_packet(packet: av.Packet[Any], offset_seconds: Fraction) -> None:
+    offset = round(offset_seconds / packet.time_base)
+    if packet.pts is not None:
+        packet.pts += offset
+    if packet.dts is not None:
+        packet.dts += offset
+
+
 def write_tracks(source: InputContainer, tracks: Mapping[Stream, TrackWriter]) -> None:
     """Feed each source stream in `tracks` to its writer. Other streams are dropped."""
     tracks_by_index = {stream.index: track for stream, track in tracks.items()}
+    # A camcorder's timestamps may start hours from zero, which MP4 would play as a blank opening.
+    start_seconds = Fraction(max(source.start_time or 0, 0), av.time_base)
     for packet in read_packets(source, list(tracks)):
+        shift_packet(packet, -start_seconds)
         tracks_by_index[packet.stream_index].write_packet(packet)
     for track in tracks.values():
         track.flush()

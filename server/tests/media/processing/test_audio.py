@@ -34,3 +34,12 @@ def test_location_and_file_name_are_removed(tmp_path, output_paths):
 
     with av.open(output_paths.file) as output:
         assert {"location", "title"}.isdisjoint(output.metadata)
+
+
+def test_mp3_with_a_few_damaged_frames_is_accepted(tmp_path, output_paths):
+    source_path = write_audio(tmp_path / "song.mp3")
+    content = source_path.read_bytes()
+    middle = len(content) // 2
+    source_path.write_bytes(content[:middle] + b"\x01" * 600 + content[middle:])
+
+    assert process_audio(source_path, output_paths).duration_seconds == pytest.approx(3, abs=0.1)

@@ -54,6 +54,14 @@ def test_duration_comes_from_the_content(tmp_path, output_paths):
     assert result.duration_seconds == pytest.approx(3, abs=0.1)
 
 
+def test_timestamps_of_a_camcorder_start_at_zero(tmp_path, output_paths):
+    source_path = write_video(tmp_path / "clip.ts", container_options={"output_ts_offset": "3600"})
+
+    process_video(source_path, output_paths)
+
+    assert read_first_frame(output_paths.file).time < 0.5
+
+
 def test_video_of_exactly_ten_minutes_is_accepted(tmp_path, output_paths):
     source_path = write_video(
         tmp_path / "clip.mp4", duration_seconds=600, frame_rate=Fraction(1, 10), audio_codec=None
