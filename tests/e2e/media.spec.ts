@@ -1,3 +1,5 @@
+import type { Request } from '@playwright/test';
+
 import { listProfileMedia } from '@/api/generated';
 import { createStudent, getDemoAccount, getProfileId } from '@tests/support/realServer/accounts';
 
@@ -12,6 +14,10 @@ async function downloadDemoClip(): Promise<Buffer> {
   const { data } = await listProfileMedia({ client, path });
   const response = await fetch(`${client.getConfig().baseURL}${data.items[0].streamUrl}`);
   return Buffer.from(await response.arrayBuffer());
+}
+
+function isUploadRequest(request: Request): boolean {
+  return request.method() === 'POST' && request.url().endsWith('/media');
 }
 
 async function uploadVideo(app: PreviewApp, buffer: Buffer) {
@@ -48,15 +54,14 @@ test('a truncated video fails with a reason', async ({ app }) => {
 });
 
 test('an upload that a restart interrupted can be retried', async ({ app, page }) => {
-  await page.route(
-    ({ pathname }) => pathname === '/media',
-    () => undefined,
-    { times: 1 },
-  );
-  await uploadVideo(app, await downloadDemoClip());
-  await expect(page.getByRole('button', { name: 'Cancel Winning goal' })).toBeVisible();
+  await app.stallRequests(/^\/media$/);
+  await Promise.all([
+    page.waitForRequest(isUploadRequest),
+    uploadVideo(app, await downloadDemoClip()),
+  ]);
 
   await page.reload();
+  await page.unrouteAll();
   await page.waitForFunction(() => window.navigationRef?.isReady());
   await app.navigate('Media');
   await app.press('Retry Winning goal');

@@ -4,11 +4,12 @@ import { formatFileSize } from '@/utils/numbers';
 
 export const MEDIA_MIME_TYPES = ['video/*', 'audio/*', 'image/*', 'application/pdf'];
 
-const KIND_BY_MIME_PREFIX: [prefix: string, kind: MediaKind][] = [
-  ['video/', 'video'],
-  ['audio/', 'audio'],
-  ['image/', 'image'],
-  ['application/pdf', 'document'],
+// Some file providers report a generic type, so the extension counts too. The server checks content.
+const KIND_PATTERNS: { kind: MediaKind; mimeType: RegExp; extension: RegExp }[] = [
+  { kind: 'video', mimeType: /^video\//, extension: /\.(mov|mp4|m4v|mkv|mts)$/i },
+  { kind: 'audio', mimeType: /^audio\//, extension: /\.(mp3|m4a|wav|flac|opus)$/i },
+  { kind: 'image', mimeType: /^image\//, extension: /\.(heic|heif|jpe?g|png)$/i },
+  { kind: 'document', mimeType: /^application\/pdf$/, extension: /\.pdf$/i },
 ];
 
 const SIZE_ADVICE: Record<MediaKind, { subject: string; advice: string }> = {
@@ -31,7 +32,7 @@ export function checkFile(
   file: PickedMedia,
   limits: Limits,
 ): { kind: MediaKind } | { refusal: FileRefusal } {
-  const kind = KIND_BY_MIME_PREFIX.find(([prefix]) => file.mimeType.startsWith(prefix))?.[1];
+  const kind = findKind(file);
   if (!kind) {
     return refuseFile(
       'That file type won’t work',
@@ -54,6 +55,13 @@ export function checkFile(
     return refuseFile('That video is too long', describeDurationLimit(limits));
   }
   return { kind };
+}
+
+function findKind(file: PickedMedia): MediaKind | undefined {
+  const pattern =
+    KIND_PATTERNS.find(({ mimeType }) => mimeType.test(file.mimeType)) ??
+    KIND_PATTERNS.find(({ extension }) => extension.test(file.name));
+  return pattern?.kind;
 }
 
 function refuseFile(title: string, message: string): { refusal: FileRefusal } {

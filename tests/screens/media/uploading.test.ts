@@ -25,12 +25,20 @@ describe('Choosing a file', () => {
     [{ mimeType: 'image/heic', sizeBytes: 21 * MEGABYTE }, /Images can be up to 20 MB/],
     [{ mimeType: 'application/pdf', sizeBytes: 21 * MEGABYTE }, /PDFs can be up to 20 MB/],
     [{ durationSeconds: 601 }, /Videos can be up to 10 minutes. Trim/],
-    [{ mimeType: 'application/zip' }, 'That file type won’t work'],
+    [{ name: 'season.zip', mimeType: 'application/zip' }, 'That file type won’t work'],
     [{ sizeBytes: 0 }, 'That file is empty'],
   ])('refuses %j', async (fields, expectedMessage) => {
     await pickMedia(await renderMediaScreen(), fields);
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('recognizes a HEIC photo that has a generic type', async () => {
+    const file = { name: 'mural.HEIC', mimeType: 'application/octet-stream', sizeBytes: MEGABYTE };
+
+    await pickMedia(await renderMediaScreen(), file);
+
+    expect(await screen.findByText('Add an image')).toBeOnTheScreen();
   });
 
   it('refuses a 41st item before the picker opens', async () => {
@@ -177,8 +185,7 @@ describe('Uploading', () => {
     await startUpload(app);
     await app.waitForTransfer();
     await press('Back');
-    await press(/Switch student/);
-    await press(/Leo Torres/);
+    await press('Leo Torres', 'tab');
 
     await app.completeTransfer();
 
