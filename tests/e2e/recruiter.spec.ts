@@ -12,6 +12,7 @@ test('a recruiter finds, follows and contacts a student', async ({ app }) => {
     await app.press(/^Show \d/);
     await app.fillField('Search by name', student.displayName);
     await expect(app.getText('1 student ·')).toBeVisible();
+    await expect(app.getText(student.displayName)).toBeVisible();
     await app.expectNoAccessibilityViolations();
   });
 

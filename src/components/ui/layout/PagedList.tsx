@@ -90,6 +90,7 @@ export function PagedList<Item>({
           onRetry={fetchNextPage}
         />
       }
+      scrollEnabled={!query.isLoading}
       onEndReached={handleEndReached}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
