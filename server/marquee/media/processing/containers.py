@@ -1,6 +1,7 @@
 """Reading untrusted audio and video containers, and writing MP4."""
 
 import errno
+import struct
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 from pathlib import Path
@@ -20,6 +21,7 @@ STILL_IMAGE_BRANDS = frozenset({"heic", "heix", "mif1", "avif"})
 # These formats have no duration field: FFmpeg estimates one from the bit rate.
 ESTIMATED_DURATION_FORMATS = frozenset({"aac", "amr"})
 MIN_READABLE_FRACTION = 0.9
+MP4_BOX_HEADER = struct.Struct(">I4sQ")
 RESOURCE_ERROR_NUMBERS = frozenset({errno.ENOSPC, errno.EDQUOT, errno.ENOMEM})
 
 
@@ -68,12 +70,30 @@ def read_packets(source: InputContainer, streams: Sequence[Stream]) -> Iterator[
     return (packet for packet in source.demux(*streams) if packet.size > 0)
 
 
+def has_partial_mp4_index(source_path: Path) -> bool:
+    """True if the file ends inside its `moov` box, where FFmpeg silently drops the later tracks."""
+    file_size = source_path.stat().st_size
+    offset = 0
+    with source_path.open("rb") as source:
+        while offset + MP4_BOX_HEADER.size <= file_size:
+            source.seek(offset)
+            size, box_type, large_size = MP4_BOX_HEADER.unpack(source.read(MP4_BOX_HEADER.size))
+            # Size 1 announces a 64-bit size, and size 0 a box that runs to the end of the file.
+            box_size = large_size if size == 1 else size
+            offset = offset + box_size if box_size else file_size
+            if box_type == b"moov":
+                return offset > file_size
+    return False
+
+
 def measure_duration(source_path: Path) -> float:
     """Return the duration in seconds of the packets present, and reject a truncated file.
 
     The header alone is not enough: it survives truncation, and screen recorders omit it.
     """
     with open_source(source_path) as source:
+        if "mp4" in source.format.name and has_partial_mp4_index(source_path):
+            raise UnusableMediaError(MediaFailureReason.UNREADABLE, "source has a partial index")
         end_seconds = 0.0
         for packet in read_packets(source, [*source.streams.video, *source.streams.audio]):
             if packet.is_corrupt and isinstance(packet.stream, av.VideoStream):

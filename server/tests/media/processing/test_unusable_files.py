@@ -90,6 +90,14 @@ def test_truncated_file_is_rejected(
     assert get_failure_reason(kind, source_path) is MediaFailureReason.UNREADABLE
 
 
+def test_mp4_cut_before_its_audio_track_is_rejected(tmp_path, get_failure_reason):
+    source_path = write_video(tmp_path / "game.mp4")
+    content = source_path.read_bytes()
+    source_path.write_bytes(content[: content.rindex(b"trak") - 4])
+
+    assert get_failure_reason(MediaKind.VIDEO, source_path) is MediaFailureReason.UNREADABLE
+
+
 def test_video_over_ten_minutes_is_rejected(tmp_path, get_failure_reason):
     source_path = write_video(
         tmp_path / "game.mp4", duration_seconds=610, frame_rate=Fraction(1, 10), audio_codec=None
