@@ -19,6 +19,7 @@ export const filePicker: FilePicker = {
       input.oncancel = () => resolve(null);
       input.click();
     }),
+  uploadOptions: {},
   async createFormPart({ uri, name, mimeType }) {
     const response = await fetch(uri);
     return new File([await response.blob()], name, { type: mimeType });

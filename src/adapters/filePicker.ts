@@ -1,3 +1,5 @@
+import type { Config } from '@/api/generated/client';
+
 export interface PickedFile {
   uri: string;
   name: string;
@@ -10,4 +12,6 @@ export interface FilePicker {
   pickFile(mimeTypes: string[]): Promise<PickedFile | null>;
   /** Returns the value that represents `file` in a multipart request of the generated client. */
   createFormPart(file: PickedFile): Promise<Blob>;
+  /** Spread into the generated call that sends such a part. */
+  uploadOptions: Pick<Config, 'adapter' | 'bodySerializer' | 'headers' | 'transformRequest'>;
 }

@@ -3,6 +3,8 @@ import { File } from 'expo-file-system';
 
 import type { FilePicker } from '@/adapters/filePicker';
 
+import { fileUploadOptions } from './fileUpload';
+
 export const filePicker: FilePicker = {
   async pickFile(mimeTypes) {
     const result = await getDocumentAsync({ type: mimeTypes });
@@ -16,7 +18,6 @@ export const filePicker: FilePicker = {
       sizeBytes: new File(asset.uri).size,
     };
   },
-  // React Native's FormData streams a `{ uri, name, type }` part from disk in place of a Blob.
-  createFormPart: async ({ uri, name, mimeType }) =>
-    ({ uri, name, type: mimeType }) as unknown as Blob,
+  createFormPart: async ({ uri }) => new File(uri),
+  uploadOptions: fileUploadOptions,
 };

@@ -1,25 +1,28 @@
 import type { ReceivedLeaderInvitation } from '@/api/generated';
-import { Button, Card, useConfirm, useToast } from '@/components/ui';
+import { Button, Card } from '@/components/ui';
 import {
   useAcceptLeaderInvitation,
   useLeaderInvitations,
 } from '@/hooks/programs/useProgramLeaders';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 
 /** Invitations to lead another program. Renders nothing when there is none. */
 export function LeaderInvitationCard() {
-  const confirm = useConfirm();
-  const toast = useToast();
+  const runConfirmedAction = useConfirmedAction();
   const { data: invitations } = useLeaderInvitations();
   const accept = useAcceptLeaderInvitation();
 
-  async function acceptInvitation({ id, organizationName }: ReceivedLeaderInvitation) {
-    const isConfirmed = await confirm({
-      title: `Join ${organizationName}?`,
-      message:
-        'It replaces the organization on your account. We’ll verify you for it before you see any student.',
-      confirmLabel: 'Join',
+  function acceptInvitation({ id, organizationName }: ReceivedLeaderInvitation) {
+    return runConfirmedAction({
+      prompt: {
+        title: `Join ${organizationName}?`,
+        message:
+          'It replaces the organization on your account. We’ll verify you for it before you see any student.',
+        confirmLabel: 'Join',
+      },
+      perform: () => accept.mutateAsync(id),
+      successMessage: `We’re verifying you for ${organizationName}.`,
     });
-    if (isConfirmed) accept.mutate(id, { onError: (error) => toast.showError(error) });
   }
 
   return invitations?.map((invitation) => (
@@ -31,7 +34,7 @@ export function LeaderInvitationCard() {
     >
       <Button
         label="Accept invitation"
-        isLoading={accept.isPending}
+
         onPress={() => acceptInvitation(invitation)}
       />
     </Card>

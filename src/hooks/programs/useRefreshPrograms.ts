@@ -1,13 +1,21 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { partialMatchKey, useQueryClient, type Query } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-/** Matches the key of every generated query whose route has the `programs` tag. */
-export const PROGRAMS_QUERY_KEY = [{ tags: ['programs'] }];
+// The generated keys of infinite queries carry no tags, so they are listed by id.
+const PARTIAL_KEYS = [
+  [{ tags: ['programs'] }],
+  [{ _id: 'listRosterStudents' }],
+  [{ _id: 'listRosterInvitations' }],
+];
+
+export function isProgramsQuery({ queryKey }: Query): boolean {
+  return PARTIAL_KEYS.some((partialKey) => partialMatchKey(queryKey, partialKey));
+}
 
 export function useRefreshPrograms(): () => Promise<void> {
   const queryClient = useQueryClient();
   return useCallback(
-    () => queryClient.invalidateQueries({ queryKey: PROGRAMS_QUERY_KEY }),
+    () => queryClient.invalidateQueries({ predicate: isProgramsQuery }),
     [queryClient],
   );
 }

@@ -16,8 +16,9 @@ import {
 } from '@/api/generated/@tanstack/react-query.gen';
 import { cursorPagingOptions } from '@/api/queryOptions';
 import { useLiveEvent } from '@/hooks/messaging/useLiveEvent';
+import { useIsOnline } from '@/hooks/useIsOnline';
 
-import { PROGRAMS_QUERY_KEY, useRefreshPrograms } from './useRefreshPrograms';
+import { isProgramsQuery, useRefreshPrograms } from './useRefreshPrograms';
 
 export type RosterQuery = NonNullable<ExportRosterData['query']>;
 
@@ -26,10 +27,12 @@ export function useRosterSummary() {
 }
 
 export function useRosterStudents(query: RosterQuery) {
+  const isOnline = useIsOnline();
   return useInfiniteQuery({
     ...listRosterStudentsInfiniteOptions({ query }),
     ...cursorPagingOptions,
-    placeholderData: keepPreviousData,
+    // Offline, the previous rows would stay under filters that they do not match.
+    placeholderData: isOnline ? keepPreviousData : undefined,
   });
 }
 
@@ -40,7 +43,7 @@ export function useRosterSync(): void {
   useLiveEvent('profile_hidden', () => void refreshPrograms());
   useFocusEffect(
     useCallback(() => {
-      const filters = { queryKey: PROGRAMS_QUERY_KEY, type: 'active', stale: true } as const;
+      const filters = { predicate: isProgramsQuery, type: 'active', stale: true } as const;
       void queryClient.refetchQueries(filters, { cancelRefetch: false });
     }, [queryClient]),
   );

@@ -16,7 +16,6 @@ import {
   type RosterRowInput,
 } from '@/api/generated';
 import { zImportResult } from '@/api/generated/zod.gen';
-import { multipartOptions } from '@/api/multipart';
 import { useAdapters } from '@/contexts/AdaptersContext';
 
 import { useRefreshPrograms } from './useRefreshPrograms';
@@ -42,7 +41,7 @@ export function useRosterImport(file: PickedFile) {
       rowNumber: Number(rowNumber),
     }));
     const { data } = await importRoster({
-      ...multipartOptions,
+      ...filePicker.uploadOptions,
       timeout: UPLOAD_TIMEOUT_MS,
       body: {
         ...options,

@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 
 import {
   resendRosterInvitation,
@@ -15,7 +15,6 @@ export function useRosterInvitations(query: { status: InviteStatus; search: stri
   return useInfiniteQuery({
     ...listRosterInvitationsInfiniteOptions({ query }),
     ...cursorPagingOptions,
-    placeholderData: keepPreviousData,
     // Emails bounce in the background, moments after an import.
     staleTime: 0,
   });

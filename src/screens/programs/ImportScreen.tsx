@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import type { RosterSummary } from '@/api/generated';
 import { UnverifiedLeaderScreen } from '@/components/programs/UnverifiedLeaderScreen';
 import {
   Button,
@@ -15,7 +16,16 @@ import { useIsVerified } from '@/hooks/accounts/useIsVerified';
 import { useRosterSummary } from '@/hooks/programs/useRoster';
 import { usePickRosterFile, useSaveTemplate } from '@/hooks/programs/useRosterFiles';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { formatNumber } from '@/utils/numbers';
 import { joinDetails } from '@/utils/text';
+
+function describeInvitations(summary: RosterSummary | undefined): string {
+  const counts = joinDetails(
+    summary?.sentCount ? `${formatNumber(summary.sentCount)} waiting` : null,
+    summary?.bouncedCount ? `${formatNumber(summary.bouncedCount)} didn’t arrive` : null,
+  );
+  return counts || 'See who has joined';
+}
 
 export function ImportScreen() {
   return useIsVerified() ? <ImportStart /> : <UnverifiedLeaderScreen title="Import" />;
@@ -28,12 +38,6 @@ function ImportStart() {
   const pickRosterFile = usePickRosterFile();
   const saveTemplate = useSaveTemplate();
   const { data: summary } = useRosterSummary();
-  const invitationCounts =
-    summary &&
-    joinDetails(
-      `${summary.sentCount} waiting`,
-      summary.bouncedCount > 0 ? `${summary.bouncedCount} didn’t arrive` : null,
-    );
 
   async function chooseFile() {
     try {
@@ -64,7 +68,7 @@ function ImportStart() {
         <ListRow
           icon="mail"
           title="Invitations"
-          subtitle={invitationCounts}
+          subtitle={describeInvitations(summary)}
           onPress={() => navigation.navigate('RosterInvitations')}
         />
         <ListRow

@@ -13,31 +13,32 @@ import {
   QueryState,
   Screen,
   SkeletonCard,
-  useConfirm,
-  useToast,
 } from '@/components/ui';
 import { useSelectedStudent } from '@/contexts/SelectedStudentContext';
 import { useLeaveProgram, useLinkedPrograms } from '@/hooks/programs/useLinkedPrograms';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { formatShortDate } from '@/utils/dates';
 import { getFirstName, joinDetails } from '@/utils/text';
 
 export function LinkedProgramsScreen() {
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const toast = useToast();
+  const runConfirmedAction = useConfirmedAction();
   const { profileId, displayName, canDecide } = useSelectedStudent();
   const query = useLinkedPrograms(profileId);
   const leave = useLeaveProgram(profileId);
 
-  async function confirmLeaving({ organizationId, name }: LinkedProgram) {
-    const isConfirmed = await confirm({
-      title: `Leave ${name}?`,
-      message:
-        'Its leaders will stop seeing this profile and its progress. Joining again takes a new invitation.',
-      confirmLabel: 'Leave program',
-      isDestructive: true,
+  function confirmLeaving({ organizationId, name }: LinkedProgram) {
+    return runConfirmedAction({
+      prompt: {
+        title: `Leave ${name}?`,
+        message:
+          'Its leaders will stop seeing this profile and its progress. Joining again takes a new invitation.',
+        confirmLabel: 'Leave program',
+        isDestructive: true,
+      },
+      perform: () => leave.mutateAsync(organizationId),
+      successMessage: `You left ${name}.`,
     });
-    if (isConfirmed) leave.mutate(organizationId, { onError: (error) => toast.showError(error) });
   }
 
   return (
@@ -86,8 +87,8 @@ export function LinkedProgramsScreen() {
                           accessibilityLabel={`Leave ${program.name}`}
                           variant="dangerText"
                           size="small"
-                          isLoading={leave.isPending && leave.variables === program.organizationId}
-                          onPress={() => void confirmLeaving(program)}
+
+                          onPress={() => confirmLeaving(program)}
                         />
                       )
                     }

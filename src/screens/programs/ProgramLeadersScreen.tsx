@@ -14,11 +14,10 @@ import {
   SkeletonCard,
   StatusTag,
   Text,
-  useConfirm,
-  useToast,
 } from '@/components/ui';
 import { useIsVerified } from '@/hooks/accounts/useIsVerified';
 import { useProgramLeaders, useWithdrawLeaderInvitation } from '@/hooks/programs/useProgramLeaders';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { formatRelativeDay } from '@/utils/dates';
 
 const TITLE = 'Program leaders';
@@ -28,20 +27,22 @@ export function ProgramLeadersScreen() {
 }
 
 function LeaderList() {
-  const confirm = useConfirm();
-  const toast = useToast();
+  const runConfirmedAction = useConfirmedAction();
   const query = useProgramLeaders();
   const withdraw = useWithdrawLeaderInvitation();
   const [isInviting, setIsInviting] = useState(false);
 
-  async function confirmWithdrawal({ id, email }: SentLeaderInvitation) {
-    const isConfirmed = await confirm({
-      title: 'Withdraw this invitation?',
-      message: `${email} won’t be able to join your program.`,
-      confirmLabel: 'Withdraw',
-      isDestructive: true,
+  function confirmWithdrawal({ id, email }: SentLeaderInvitation) {
+    return runConfirmedAction({
+      prompt: {
+        title: 'Withdraw this invitation?',
+        message: `${email} won’t be able to join your program.`,
+        confirmLabel: 'Withdraw',
+        isDestructive: true,
+      },
+      perform: () => withdraw.mutateAsync(id),
+      successMessage: 'Invitation withdrawn.',
     });
-    if (isConfirmed) withdraw.mutate(id, { onError: (error) => toast.showError(error) });
   }
 
   return (

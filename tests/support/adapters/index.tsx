@@ -34,6 +34,7 @@ function createFakeFilePicker() {
       filesByUri.set(nextFile.uri, file);
     },
     pickFile: async () => nextFile,
+    uploadOptions: {},
     async createFormPart({ uri }: PickedFile) {
       const file = filesByUri.get(uri);
       if (!file) throw new Error(`No file was set for uri ${uri}.`);

@@ -1,5 +1,4 @@
 import { acceptProgramInvitation, importRoster, listProgramInvitations } from '@/api/generated';
-import { multipartOptions } from '@/api/multipart';
 
 import { getBirthDate, type Account, type StudentAccount } from './accounts';
 
@@ -12,7 +11,7 @@ export function buildRosterCsv(students: [name: string, email: string][]): strin
 
 export async function inviteToRoster(leader: Account, student: StudentAccount): Promise<void> {
   const file = new File([buildRosterCsv([[student.displayName, student.email]])], 'roster.csv');
-  await importRoster({ ...multipartOptions, client: leader.client, body: { file } });
+  await importRoster({ client: leader.client, body: { file } });
 }
 
 export async function addToRoster(leader: Account, student: StudentAccount): Promise<void> {

@@ -162,8 +162,8 @@ function ImportPreview({
                 tone="info"
                 message={
                   isMonthFirst
-                    ? 'We read dates month first, so 4/2 is April 2.'
-                    : 'We read dates day first, so 4/2 is February 4.'
+                    ? 'We read the date 4/2 as April 2.'
+                    : 'We read the date 4/2 as February 4.'
                 }
                 actionLabel="Switch"
                 onAction={() =>

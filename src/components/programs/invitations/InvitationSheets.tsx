@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
 import type { RosterInvitationResponse, RosterRowInput } from '@/api/generated';
-import { ActionSheet, useConfirm, useToast } from '@/components/ui';
+import { ActionSheet, useToast } from '@/components/ui';
 import { useResendInvitation, useWithdrawInvitation } from '@/hooks/programs/useRosterInvitations';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { getRowErrors } from '@/services/programs/importErrors';
 import { describeRecipient } from '@/services/programs/importRows';
 
@@ -18,7 +19,7 @@ interface InvitationSheetsProps {
 
 /** The menu of an unaccepted invitation, and the form that it opens. */
 export function InvitationSheets({ invitation, isMenuOpen, onCloseMenu }: InvitationSheetsProps) {
-  const confirm = useConfirm();
+  const runConfirmedAction = useConfirmedAction();
   const toast = useToast();
   const resend = useResendInvitation(invitation.id);
   const withdraw = useWithdrawInvitation(invitation.id);
@@ -37,17 +38,16 @@ export function InvitationSheets({ invitation, isMenuOpen, onCloseMenu }: Invita
     }
   }
 
-  async function confirmWithdrawal() {
-    const isConfirmed = await confirm({
-      title: `Withdraw ${invitation.name}’s invite?`,
-      message: 'Its link and code will stop working.',
-      confirmLabel: 'Withdraw',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    withdraw.mutate(undefined, {
-      onSuccess: () => toast.showSuccess('Invite withdrawn.'),
-      onError,
+  function confirmWithdrawal() {
+    return runConfirmedAction({
+      prompt: {
+        title: `Withdraw ${invitation.name}’s invite?`,
+        message: 'Its link and code will stop working.',
+        confirmLabel: 'Withdraw',
+        isDestructive: true,
+      },
+      perform: () => withdraw.mutateAsync(),
+      successMessage: 'Invite withdrawn.',
     });
   }
 

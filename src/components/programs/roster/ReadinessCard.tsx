@@ -29,7 +29,7 @@ export function ReadinessCard({ summary, selectedReadiness, onSelect }: Readines
   }));
 
   return (
-    <View className="rounded-card border border-outline px-5 pb-1 pt-4">
+    <View className="rounded-card border border-outline px-5 pb-2 pt-4">
       <Text role="heading" variant="subheading">
         Profile completeness
       </Text>
@@ -44,7 +44,7 @@ export function ReadinessCard({ summary, selectedReadiness, onSelect }: Readines
             />
           ))}
       </View>
-      <View className="flex-row flex-wrap justify-between gap-x-2">
+      <View className="flex-row justify-between gap-x-2">
         {segments.map(({ readiness, count, isSelected, style }) => (
           <Pressable
             key={readiness}
@@ -54,10 +54,10 @@ export function ReadinessCard({ summary, selectedReadiness, onSelect }: Readines
               playSelectionHaptic();
               onSelect(isSelected ? undefined : readiness);
             }}
-            className="min-h-11 flex-row items-center gap-1.5 active:opacity-70"
+            className="min-h-11 shrink flex-row items-center gap-1.5 active:opacity-70"
           >
             <View className="h-2.5 w-2.5 rounded-full" style={style} />
-            <Text variant={isSelected ? 'captionStrong' : 'caption'}>
+            <Text variant={isSelected ? 'captionStrong' : 'caption'} className="shrink">
               {`${count} ${READINESS_LABELS[readiness].toLowerCase()}`}
             </Text>
           </Pressable>

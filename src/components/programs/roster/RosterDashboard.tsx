@@ -6,6 +6,7 @@ import { Banner, IconButton, PagedList, Screen, SearchField, SkeletonRows } from
 import { useCurrentUser } from '@/contexts/CurrentUserContext';
 import { useRosterStudents, useRosterSummary, useRosterSync } from '@/hooks/programs/useRoster';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { LeaderInvitationCard } from '../LeaderInvitationCard';
 import { RosterEmptyState } from './RosterEmptyState';
@@ -21,6 +22,7 @@ const renderStudent = ({ item }: { item: RosterStudent }) => <RosterStudentRow s
 const getProfileId = (student: RosterStudent) => student.profileId;
 
 export function RosterDashboard() {
+  const isOnline = useIsOnline();
   const { membership } = useCurrentUser();
   // Null while the search field is closed.
   const [searchText, setSearchText] = useState<string | null>(null);
@@ -49,7 +51,7 @@ export function RosterDashboard() {
 
   const header = (
     <View className="gap-2">
-      {summaryQuery.isLoading && <RosterOverviewSkeleton />}
+      {summaryQuery.isLoading && isOnline && <RosterOverviewSkeleton />}
       {!summary && summaryQuery.isError && students.data && (
         <Banner
           tone="danger"

@@ -48,7 +48,7 @@ export function RosterOverview({
           tone="warning"
           icon="mail-unread"
           message={`${formatCount(bouncedCount, 'invite')} didn’t arrive.`}
-          actionLabel="Fix"
+          actionLabel="Review"
           onAction={() => navigation.navigate('RosterInvitations', { status: 'bounced' })}
         />
       )}

@@ -2,8 +2,9 @@ import { useState } from 'react';
 
 import type { RosterStudent } from '@/api/generated';
 import { ReportSheet } from '@/components/moderation/ReportSheet';
-import { ActionSheet, IconButton, useConfirm, useToast, type SheetAction } from '@/components/ui';
+import { ActionSheet, IconButton, type SheetAction } from '@/components/ui';
 import { useRemoveStudent } from '@/hooks/programs/useRoster';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 
 import { TeamSheet } from './TeamSheet';
 
@@ -13,26 +14,23 @@ interface StudentMenuButtonProps {
 }
 
 export function StudentMenuButton({ student, onRemoved }: StudentMenuButtonProps) {
-  const confirm = useConfirm();
-  const toast = useToast();
+  const runConfirmedAction = useConfirmedAction();
   const [openSheet, setOpenSheet] = useState<'menu' | 'team' | 'report' | null>(null);
   const closeSheet = () => setOpenSheet(null);
-  const removeStudent = useRemoveStudent(student.profileId, {
-    onRemoved() {
-      toast.showSuccess(`${student.displayName} is off your roster.`);
-      onRemoved();
-    },
-  });
+  const removeStudent = useRemoveStudent(student.profileId, { onRemoved });
 
-  async function confirmRemoval() {
-    const isConfirmed = await confirm({
-      title: `Remove ${student.displayName}?`,
-      message: 'They keep their profile and tasks. You’ll stop seeing them unless they join again.',
-      confirmLabel: 'Remove',
-      isDestructive: true,
+  function confirmRemoval() {
+    return runConfirmedAction({
+      prompt: {
+        title: `Remove ${student.displayName}?`,
+        message:
+          'They keep their profile and tasks. You’ll stop seeing them unless they join again.',
+        confirmLabel: 'Remove',
+        isDestructive: true,
+      },
+      perform: () => removeStudent.mutateAsync(),
+      successMessage: `${student.displayName} is off your roster.`,
     });
-    if (isConfirmed)
-      removeStudent.mutate(undefined, { onError: (error) => toast.showError(error) });
   }
 
   const reportAction: SheetAction = {
