@@ -72,7 +72,7 @@ def test_playlist_cannot_pull_in_another_file(tmp_path, get_failure_reason):
 @pytest.mark.parametrize(
     ("kind", "write_file", "file_name", "options"),
     [
-        (MediaKind.VIDEO, write_video, "index-last.mp4", {"audio_codec": None}),
+        (MediaKind.VIDEO, write_video, "index-last.mp4", {}),
         (MediaKind.VIDEO, write_video, "index-first.mp4", {"container_options": FASTSTART}),
         (MediaKind.VIDEO, write_video, "screen.mkv", {"duration_seconds": 20}),
         (MediaKind.AUDIO, write_audio, "song.mp3", {}),
