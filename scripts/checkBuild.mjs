@@ -51,10 +51,14 @@ function checkHermesBundle(platform, outputDirectory) {
   assert.ok(bundleName, `The ${platform} export has no Hermes bundle.`);
   const bundlePath = path.join(bundleDirectory, bundleName);
 
-  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  const { sources, sourcesContent } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
   assert.ok(sources.includes('/src/App.tsx'), 'Source map paths are not relative to the project.');
   const developmentSources = sources.filter((source) => /^\/(dev|tests)\//.test(source));
   assert.deepEqual(developmentSources, [], `The ${platform} bundle contains development code.`);
+
+  // NativeWind emits an empty style sheet without an error when Tailwind finds no source file.
+  const styleSheet = sourcesContent[sources.findIndex((source) => source.includes('/.cache/'))];
+  assert.match(styleSheet, /bg-accent/, `The ${platform} bundle has no NativeWind styles.`);
 
   const sizeMegabytes = (statSync(bundlePath).size / 2 ** 20).toFixed(1);
   console.log(`${platform}: ${sizeMegabytes} MB of Hermes bytecode, nothing from dev/`);

@@ -12,7 +12,6 @@ import {
 } from '@/api/generated';
 import { createClient, type Client } from '@/api/generated/client';
 import { zMe } from '@/api/generated/zod.gen';
-import { multipartOptions } from '@/api/multipart';
 import { FAKE_API_URL, FakeServer } from '@dev/fakeServer';
 import { getSignInCode } from '@dev/fakeServer/routes/accounts';
 import { buildRecruiter, buildStudent } from '@tests/support/factories/users';
@@ -139,7 +138,7 @@ describe.each([
     const body = { title: 'Team photo', kind: 'image', file } as const;
 
     const refusal = await getRefusal(
-      uploadMedia({ ...multipartOptions, client: server.studentClient, body }),
+      uploadMedia({ client: server.studentClient, body }),
     );
 
     expect(refusal).toMatchObject({ status: 413, code: 'media_too_large' });

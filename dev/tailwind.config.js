@@ -1,0 +1,2 @@
+// Tailwind reads the configuration of the working directory.
+module.exports = require('../tailwind.config');
