@@ -49,10 +49,11 @@ export function AddStudentScreen() {
       const { profileId } = await createStudent.mutateAsync({
         body: { ...profile, linkId, guardianStatement: GUARDIAN_STATEMENT },
       });
+      allowLeaving();
       await openLinkedStudent(profileId);
     },
   });
-  useUnsavedChangesGuard(form.dirty && !createStudent.isSuccess);
+  const { allowLeaving } = useUnsavedChangesGuard(form.dirty);
 
   return (
     <Screen
