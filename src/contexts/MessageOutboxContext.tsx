@@ -18,7 +18,7 @@ function createOutbox(userId: string, queryClient: QueryClient): MessageOutbox {
     async deliverMessage({ id, requestId, body }) {
       try {
         const { data } = await sendMessage({ path: { request_id: requestId }, body: { id, body } });
-        storeSentMessage(queryClient, data);
+        await storeSentMessage(queryClient, data);
       } finally {
         // A refusal can mean that the thread has ended.
         void invalidateRequests(queryClient);

@@ -2,7 +2,18 @@
 
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, Uuid, case, exists, literal, literal_column, select, type_coerce
+from sqlalchemy import (
+    ColumnElement,
+    Uuid,
+    any_,
+    case,
+    exists,
+    func,
+    literal,
+    literal_column,
+    select,
+    type_coerce,
+)
 from sqlalchemy.orm import aliased
 
 from marquee.access import policy
@@ -59,4 +70,7 @@ def build_read_condition(caller: Caller) -> policy.Condition:
         return (ContactRequest.recruiter_id == caller.id) & policy.build_view_condition(caller)
     require_role(caller, Role.STUDENT, Role.PARENT)
     profile_ids = select(StudentProfile.id).where(policy.build_thread_condition(caller))
-    return ContactRequest.profile_id.in_(profile_ids.correlate(None))
+    # An array is computed first and drives an index scan. With IN, the planner can apply the
+    # filter last, after it has joined every request.
+    profile_id_array = func.array(profile_ids.correlate(None).scalar_subquery())
+    return ContactRequest.profile_id == any_(profile_id_array)

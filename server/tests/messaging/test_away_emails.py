@@ -2,6 +2,7 @@ import pytest
 
 from marquee.messaging.jobs import send_unread_emails
 from marquee.messaging.notices import EMAIL_DELAY
+from marquee.models.profiles import Visibility
 
 
 @pytest.fixture
@@ -101,3 +102,14 @@ def test_blocked_recruiter_gets_no_email(api, recruiter, student, thread, collec
     api.block_recruiter(student, student.profile, recruiter)
 
     assert collect_emails(recruiter) == []
+
+
+def test_request_for_a_child_under_13_is_emailed_only_to_the_parent(
+    api, factory, recruiter, collect_emails
+):
+    child = factory.create_student(age=12, visibility=Visibility.RECRUITERS)
+    parent = factory.create_parent(child.profile)
+
+    api.create_request(recruiter, child.profile)
+
+    assert (len(collect_emails(parent)), len(collect_emails(child))) == (1, 0)

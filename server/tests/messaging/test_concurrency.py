@@ -1,8 +1,6 @@
 from collections import Counter
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from functools import partial
-from threading import Barrier
 from uuid import uuid4
 
 import pytest
@@ -11,20 +9,10 @@ from marquee.access.caller import decode_token, load_caller
 from marquee.core.database import open_transaction
 from marquee.messaging.jobs import expire_contact_requests
 from marquee.messaging.requests import accept_request
+from tests.concurrency import run_simultaneously
 from tests.messaging.api import get_error
 
 REPETITIONS = range(5)
-
-
-def run_simultaneously(operations):
-    barrier = Barrier(len(operations))
-
-    def run_operation(operation):
-        barrier.wait()
-        return operation()
-
-    with ThreadPoolExecutor(len(operations)) as executor:
-        return list(executor.map(run_operation, operations))
 
 
 def count_statuses(responses):

@@ -12,9 +12,11 @@ interface Recruiter {
 }
 
 export function useBlocks(profileId: string) {
+  const path = { profile_id: profileId };
   return useInfiniteQuery({
-    ...listBlocksInfiniteOptions({ path: { profile_id: profileId } }),
+    ...listBlocksInfiniteOptions({ path }),
     ...cursorPagingOptions,
+    initialPageParam: { path },
   });
 }
 

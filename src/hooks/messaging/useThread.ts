@@ -14,14 +14,17 @@ import { invalidateRequests } from '@/services/messaging/inboxCache';
 import type { UnsentMessage } from '@/services/messaging/messageOutbox';
 
 export function useRequest(requestId: string) {
-  return useQuery(getRequestOptions({ path: { request_id: requestId } }));
+  // No event announces a pause, such as after the family's own change of visibility.
+  return useQuery({ ...getRequestOptions({ path: { request_id: requestId } }), staleTime: 0 });
 }
 
 /** Pages run from the newest message to the oldest. */
 export function useMessages(requestId: string) {
+  const path = { request_id: requestId };
   return useInfiniteQuery({
-    ...listMessagesInfiniteOptions({ path: { request_id: requestId } }),
+    ...listMessagesInfiniteOptions({ path }),
     ...cursorPagingOptions,
+    initialPageParam: { path },
   });
 }
 

@@ -44,15 +44,20 @@ export function storeRequest(queryClient: QueryClient, request: ContactRequestRe
 }
 
 /** Adds `message` to its thread, unless a refetch has already brought it. */
-export function storeSentMessage(queryClient: QueryClient, message: MessageResponse): void {
-  queryClient.setQueryData<InfiniteData<ListMessagesResponse>>(
-    listMessagesInfiniteQueryKey({ path: { request_id: message.requestId } }),
-    (data) => {
-      if (!data) return data;
-      const [newestPage, ...olderPages] = data.pages;
-      if ((newestPage.items.at(0)?.sequence ?? 0) >= message.sequence) return data;
-      const page = { ...newestPage, items: [message, ...newestPage.items] };
-      return { ...data, pages: [page, ...olderPages] };
-    },
-  );
+export async function storeSentMessage(
+  queryClient: QueryClient,
+  message: MessageResponse,
+): Promise<void> {
+  const queryKey = listMessagesInfiniteQueryKey({ path: { request_id: message.requestId } });
+  // A fetch that started before the message was stored would overwrite it.
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData<InfiniteData<ListMessagesResponse>>(queryKey, (data) => {
+    if (!data) return data;
+    const [newestPage, ...olderPages] = data.pages;
+    if ((newestPage.items.at(0)?.sequence ?? 0) >= message.sequence) return data;
+    const page = { ...newestPage, items: [message, ...newestPage.items] };
+    return { ...data, pages: [page, ...olderPages] };
+  });
+  // The cancelled fetch may have been bringing the other side's messages.
+  void queryClient.invalidateQueries({ queryKey });
 }

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import * as messageEntries from '@/components/messaging/messageEntries';
 import { buildParent } from '@tests/support/factories/users';
-import { fillField, press, waitUntilGone } from '@tests/support/interactions';
+import { fillField, press } from '@tests/support/interactions';
 
 import { buildPage, recruiter, student, StubbedInbox } from './stubbedInbox';
 
@@ -30,7 +30,7 @@ describe('sending', () => {
     await new StubbedInbox(student).renderThread();
 
     await sendMessage('Hello');
-    await waitUntilGone('Sending…');
+    await screen.findByRole('button', { name: 'Hello' });
 
     expect(screen.getAllByText('Hello')).toHaveLength(1);
   });
