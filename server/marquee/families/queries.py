@@ -50,10 +50,21 @@ def list_linked_parents(
     ]
 
 
+def build_open_invitation_condition() -> policy.Condition:
+    """For FamilyInvitation joined to its StudentProfile.
+
+    A parent's invitation lapses with their guardianship: an adult chooses who is linked.
+    """
+    is_from_student = FamilyInvitation.inviter_user_id == StudentProfile.user_id
+    has_authority = is_from_student | policy.build_guardianship_condition()
+    return (FamilyInvitation.expires_at > get_now()) & has_authority
+
+
 def list_sent_invitations(session: Session, profile_id: UUID) -> list[SentFamilyInvitation]:
     invitations = session.scalars(
         select(FamilyInvitation)
-        .where(FamilyInvitation.profile_id == profile_id, FamilyInvitation.expires_at > get_now())
+        .join(StudentProfile)
+        .where(FamilyInvitation.profile_id == profile_id, build_open_invitation_condition())
         .order_by(FamilyInvitation.created_at, FamilyInvitation.id)
     )
     return [SentFamilyInvitation.model_validate(invitation) for invitation in invitations]
@@ -74,13 +85,13 @@ def build_family(session: Session, caller: Caller, profile_id: UUID) -> Family:
 def list_open_invitations(
     session: Session, *conditions: ColumnElement[bool]
 ) -> list[tuple[FamilyInvitation, StudentProfile, User]]:
-    """Unexpired invitations whose profile and inviter are active, each with those two rows."""
+    """Open invitations whose profile and inviter are active, each with those two rows."""
     statement = (
         select(FamilyInvitation, StudentProfile, User)
         .join(StudentProfile, StudentProfile.id == FamilyInvitation.profile_id)
         .join(User, User.id == FamilyInvitation.inviter_user_id)
         .where(
-            FamilyInvitation.expires_at > get_now(),
+            build_open_invitation_condition(),
             policy.IS_ACTIVE,
             User.status == UserStatus.ACTIVE,
             *conditions,

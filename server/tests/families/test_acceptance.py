@@ -199,3 +199,14 @@ def test_another_email_cannot_decline(client, factory, child, invitation_id):
     client.delete(f"/family-invitations/{invitation_id}", headers=factory.create_parent().headers)
 
     assert len(get_family(client, child, child.profile)["invitations"]) == 1
+
+
+def test_parents_invitation_lapses_when_the_student_turns_18(client, factory):
+    student = factory.create_student(age=17)
+    inviter = factory.create_parent(student.profile)
+    invitation_id = invite_parent(client, inviter, student.profile).json()["id"]
+    factory.update_row(student.profile, birth_date=get_latest_birth_date(18))
+
+    response = accept_invitation(client, factory.create_parent(email=PARENT_EMAIL), invitation_id)
+
+    assert get_error(response) == (422, "family_invitation_invalid")
