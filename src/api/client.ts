@@ -45,7 +45,7 @@ export function getAccessToken(): string | null {
 
 /** Ends the session. Transports that bypass axios call this when the server refuses the token. */
 export function reportUnauthorized(): void {
-  unauthorizedListeners.forEach((listener) => listener());
+  if (accessToken) unauthorizedListeners.forEach((listener) => listener());
 }
 
 export function subscribeToUnauthorized(listener: () => void): () => void {

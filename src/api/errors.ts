@@ -18,11 +18,6 @@ export function getErrorCode(error: unknown): ErrorCode | undefined {
   return getErrorBody(error)?.code;
 }
 
-export function getRetryAfterSeconds(error: unknown): number | undefined {
-  const header = isAxiosError(error) ? error.response?.headers['retry-after'] : undefined;
-  return header ? Number(header) : undefined;
-}
-
 export function isTimeoutError(error: unknown): boolean {
   return (
     isAxiosError(error) &&

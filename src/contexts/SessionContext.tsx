@@ -79,16 +79,19 @@ export function SessionProvider({ children }: PropsWithChildren) {
   const closeSession = useCallback(async () => {
     setAccessToken(null);
     setSession(null);
-    fileSharing.deleteSharedFiles();
     await Promise.all([
       tokenStore.clear(),
       session?.cache.destroy(),
       Image.clearMemoryCache(),
       Image.clearDiskCache(),
     ]);
+    fileSharing.deleteSharedFiles();
   }, [fileSharing, session, tokenStore]);
 
   const endSession = useCallback(async () => {
+    // The server may already have revoked the token, and its 401 is no expiry here.
+    setAccessToken(null);
+    setHasExpired(false);
     await clearFeatureData();
     await closeSession();
     if (session) await clearUserStorage(session.userId);

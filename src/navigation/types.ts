@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { TrackerParams } from '@/screens/tracker/TrackerScreen';
 import type { SignUpRole } from '@/utils/roles';
 
 import type { FeatureParamList } from './routes';
@@ -7,7 +8,7 @@ import type { FeatureParamList } from './routes';
 export type TabParamList = {
   Home: undefined;
   Profile: undefined;
-  Tracker: undefined;
+  Tracker: TrackerParams;
   Inbox: undefined;
   Discover: undefined;
   Saved: undefined;

@@ -1,43 +1,39 @@
 import { z } from 'zod';
 
 import { zMembershipApplication, zParentOnboarding } from '@/api/generated/zod.gen';
+import { addUrlScheme, createRequiredTextSchema, getMaxLength } from '@/utils/textSchemas';
 
 export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
-  .min(1, 'Enter your email.')
+  .min(1, 'Enter an email address.')
   .pipe(z.email('That doesn’t look like an email address.'));
 
 export const emailFormSchema = z.object({ email: emailSchema });
 
-const displayNameSchema = z
-  .string()
-  .trim()
-  .min(1, 'Enter your name.')
-  .pipe(zParentOnboarding.shape.displayName);
+export const nameFormSchema = z.object({
+  displayName: createRequiredTextSchema(zParentOnboarding.shape.displayName, 'Enter your name.'),
+});
 
-export const nameFormSchema = z.object({ displayName: displayNameSchema });
-
-export const MAX_NAME_LENGTH = zParentOnboarding.shape.displayName.maxLength ?? undefined;
+export const MAX_NAME_LENGTH = getMaxLength(zParentOnboarding.shape.displayName);
 
 const { organizationName, organizationType, title, staffUrl } = zMembershipApplication.shape;
 
 export const membershipFieldLimits = {
-  organizationName: organizationName.maxLength ?? undefined,
-  title: title.maxLength ?? undefined,
-  staffUrl: staffUrl.maxLength ?? undefined,
+  organizationName: getMaxLength(organizationName),
+  title: getMaxLength(title),
+  staffUrl: getMaxLength(staffUrl),
 };
 
 export const membershipSchema = z.object({
-  organizationName: z.string().trim().min(1, 'Enter your organization.').pipe(organizationName),
+  organizationName: createRequiredTextSchema(organizationName, 'Enter your organization.'),
   organizationType: z.enum(organizationType.options, 'Choose a type.'),
-  title: z.string().trim().min(1, 'Enter your title.').pipe(title),
+  title: createRequiredTextSchema(title, 'Enter your title.'),
   staffUrl: z
     .string()
     .trim()
     .min(1, 'Add a link to a page that lists you.')
-    // Few people type the scheme on a phone.
-    .transform((url) => (url.includes('://') ? url : `https://${url}`))
+    .transform(addUrlScheme)
     .pipe(z.httpUrl('Enter a web address, like lakeview.edu/staff.')),
 });

@@ -35,7 +35,6 @@ export function buildNewUser(email: string): Me {
     setupStep: 'role',
     membership: null,
     students: [],
-    supportEmail: 'support@example.com',
     notificationSettings: {
       remindersEnabled: true,
       messageEmailsEnabled: true,

@@ -1,16 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
-import type { Visibility } from '@/api/generated';
+import { VISIBILITY_LABELS } from '@/components/profiles/labels';
 import { ListCard, ListRow } from '@/components/ui';
 import { useCurrentUser } from '@/contexts/CurrentUserContext';
 import { useSelectedStudent } from '@/contexts/SelectedStudentContext';
 import { getFirstName } from '@/utils/text';
-
-const VISIBILITY_SUMMARIES: Record<Visibility, string> = {
-  private: 'Private',
-  program: 'Program only',
-  recruiters: 'Verified recruiters',
-};
 
 /** The settings of the selected student's profile. */
 export function StudentSettingsCard() {
@@ -25,7 +19,7 @@ export function StudentSettingsCard() {
         icon="eye"
         iconColor="success"
         title="Visibility"
-        subtitle={VISIBILITY_SUMMARIES[visibility]}
+        subtitle={VISIBILITY_LABELS[visibility].title}
         onPress={() => navigation.navigate('Visibility')}
       />
       <ListRow

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 
 import { Banner, Button, Card, ListCard, Screen, Text, useToast } from '@/components/ui';
 import { buildSettings } from '@/config/buildSettings';
+import { useCopyText } from '@/hooks/useCopyText';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
 
 const COMMON_QUESTIONS = [
   {
@@ -18,7 +20,8 @@ const COMMON_QUESTIONS = [
   },
   {
     question: 'My birth date is wrong',
-    answer: 'A linked parent can correct it in the profile’s Basics. Without one, email us.',
+    answer:
+      'A linked parent can correct it in the profile’s Basics. Or ask us from Settings, under Linked parents.',
   },
   {
     question: 'Someone made me uncomfortable',
@@ -27,29 +30,22 @@ const COMMON_QUESTIONS = [
 ];
 
 export function SupportScreen() {
-  const toast = useToast();
+  const copyAddress = useCopyText('Address copied.');
+  const openMailApp = useOpenUrl('No mail app is set up on this phone. Copy the address instead.');
   const { supportEmail, version } = buildSettings;
-
-  async function copyAddress() {
-    await Clipboard.setStringAsync(supportEmail);
-    toast.showSuccess('Address copied.');
-  }
-
-  async function composeEmail() {
-    const subject = encodeURIComponent(`Help with Marquee ${version}`);
-    try {
-      await Linking.openURL(`mailto:${supportEmail}?subject=${subject}`);
-    } catch {
-      toast.showError('No mail app is set up on this phone. Copy the address instead.');
-    }
-  }
+  const mailtoUrl = `mailto:${supportEmail}?subject=${encodeURIComponent(`Help with Marquee ${version}`)}`;
 
   return (
     <Screen header="back" title="Help and support" hasOfflineBanner={false}>
       <Card isFeatured title="Talk to a person" subtitle={supportEmail}>
         <View className="gap-1">
-          <Button label="Email support" icon="mail" onPress={composeEmail} />
-          <Button label="Copy address" variant="text" size="small" onPress={copyAddress} />
+          <Button label="Email support" icon="mail" onPress={() => openMailApp(mailtoUrl)} />
+          <Button
+            label="Copy address"
+            variant="text"
+            size="small"
+            onPress={() => copyAddress(supportEmail)}
+          />
         </View>
       </Card>
       <ListCard title="Common questions">
