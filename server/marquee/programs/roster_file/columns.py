@@ -77,7 +77,7 @@ _STUDENT_PATTERN = re.compile(_STUDENT)
 _MAX_HEADER_LENGTH = 60
 
 # Exports list several guardians, and a row may fill in only the second.
-_REPEATABLE_KINDS = {ColumnKind.PARENT_EMAIL}
+_MAX_COLUMN_COUNTS = {ColumnKind.PARENT_EMAIL: 4}
 
 
 def match_columns(headers: Sequence[str]) -> list[Column]:
@@ -87,11 +87,10 @@ def match_columns(headers: Sequence[str]) -> list[Column]:
         key=lambda ranked_column: ranked_column[0],
     )
     columns: list[Column] = []
-    matched_kinds: set[ColumnKind] = set()
     for _, column in ranked_columns:
-        if column.kind in _REPEATABLE_KINDS or column.kind not in matched_kinds:
+        kept_count = sum(kept.kind is column.kind for kept in columns)
+        if kept_count < _MAX_COLUMN_COUNTS.get(column.kind, 1):
             columns.append(column)
-            matched_kinds.add(column.kind)
     return sorted(columns, key=lambda column: column.index)
 
 

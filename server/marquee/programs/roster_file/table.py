@@ -21,6 +21,7 @@ from marquee.programs.roster_file.columns import Column, ColumnKind, match_colum
 
 _DELIMITERS = (",", ";", "\t", "|")
 _HEADER_SEARCH_ROW_COUNT = 50
+_HEADER_SEARCH_COLUMN_COUNT = 1000
 # The ZIP container of .xlsx, .ods and .numbers, and the OLE container of .xls.
 _WORKBOOK_SIGNATURES = (b"PK\x03\x04", b"\xd0\xcf\x11\xe0")
 _SEPARATOR_LINE = re.compile(r'"?sep=(.)"?[,;\t]*(?:\r\n|\r|\n)', re.IGNORECASE)
@@ -113,7 +114,7 @@ def _find_header(text: str, delimiters: tuple[str, ...]) -> _Header:
 def _list_header_candidates(text: str, delimiter: str) -> Iterator[_Header]:
     try:
         for number, row in islice(_split_rows(text, delimiter), _HEADER_SEARCH_ROW_COUNT):
-            cells = [clean_cell(cell) for cell in row]
+            cells = [clean_cell(cell) for cell in row[:_HEADER_SEARCH_COLUMN_COUNT]]
             yield _Header(delimiter, number, cells, match_columns(cells))
     except RosterFileMalformedError:
         # Quotes need not balance under a wrong delimiter. Under the right one, _read_body
@@ -123,6 +124,9 @@ def _list_header_candidates(text: str, delimiter: str) -> Iterator[_Header]:
 
 def _read_body(text: str, header: _Header) -> Iterator[TableRow]:
     for number, row in islice(_split_rows(text, header.delimiter), header.row_number, None):
+        # Excel can append a million rows of bare delimiters.
+        if not any(row):
+            continue
         values = [
             (column, value)
             for column in header.columns

@@ -49,17 +49,21 @@ export function ReadinessCard({ summary, selectedReadiness, onSelect }: Readines
           <Pressable
             key={readiness}
             role="button"
+            aria-label={`${count} ${READINESS_LABELS[readiness].toLowerCase()}`}
             accessibilityState={{ selected: isSelected }}
             onPress={() => {
               playSelectionHaptic();
               onSelect(isSelected ? undefined : readiness);
             }}
-            className="min-h-11 shrink flex-row items-center gap-1.5 active:opacity-70"
+            className="min-h-11 shrink flex-row items-center gap-1.5 py-1.5 active:opacity-70"
           >
             <View className="h-2.5 w-2.5 rounded-full" style={style} />
-            <Text variant={isSelected ? 'captionStrong' : 'caption'} className="shrink">
-              {`${count} ${READINESS_LABELS[readiness].toLowerCase()}`}
-            </Text>
+            <View className="shrink flex-row flex-wrap gap-x-1">
+              <Text variant="captionStrong">{count}</Text>
+              <Text variant={isSelected ? 'captionStrong' : 'caption'} numberOfLines={1}>
+                {READINESS_LABELS[readiness].toLowerCase()}
+              </Text>
+            </View>
           </Pressable>
         ))}
       </View>

@@ -95,7 +95,7 @@ function ColumnHeading({
     <Pressable
       role="button"
       aria-label={accessibilityLabel ?? `Sort by ${label.toLowerCase()}`}
-      aria-valuetext={isActive ? `${label}, ${direction}` : undefined}
+      accessibilityHint={isActive ? `Now by ${label}, ${direction}` : undefined}
       onPress={onPress}
       className={`min-h-11 justify-center active:opacity-70 ${className}`}
     >
