@@ -1,11 +1,13 @@
 """The `marquee` command: the production entry point."""
 
+import sys
 import tempfile
 from pathlib import Path
 
 import typer
 import uvicorn
 from pydantic import TypeAdapter, ValidationError
+from sqlalchemy.exc import OperationalError
 
 from marquee import worker
 from marquee.auth.users import find_user
@@ -13,7 +15,7 @@ from marquee.core.database import open_transaction
 from marquee.core.runtime import configure_process
 from marquee.core.schemas import Email
 from marquee.core.settings import ProductionSettings
-from marquee.migrations.upgrade import upgrade_database
+from marquee.migrations.upgrade import is_database_current, upgrade_database
 from marquee.models.users import Role, User
 
 MAX_SOCKET_MESSAGE_BYTES = 4096
@@ -23,6 +25,8 @@ def run_api(
     host: str = "127.0.0.1", port: int = 8000, workers: int = 1, trusted_proxies: str = "127.0.0.1"
 ) -> None:
     """Serve the HTTP API. Only --trusted-proxies may set X-Forwarded-For."""
+    if not is_database_current():
+        sys.exit("The database schema does not match this release: run `marquee migrate`")
     uvicorn.run(
         "marquee.main:create_production_app",
         factory=True,
@@ -82,4 +86,7 @@ def run_cli() -> None:
     cli = create_cli()
     cli.callback()(configure_production)
     cli.command("api")(run_api)
-    cli()
+    try:
+        cli()
+    except OperationalError as error:
+        sys.exit(f"DATABASE_URL: {str(error.orig).splitlines()[0]}")

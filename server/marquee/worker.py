@@ -1,8 +1,11 @@
 """Runs the Celery worker and scheduler."""
 
 from pathlib import Path
+from typing import Any
 
-from celery.signals import setup_logging
+import structlog
+from celery import Task
+from celery.signals import setup_logging, task_postrun, task_prerun
 
 from marquee.core.jobs import DEFAULT_QUEUE, FILES_QUEUE, celery_app
 
@@ -21,10 +24,23 @@ PACKAGES_WITH_JOBS = [
     "marquee.tracker",
 ]
 
+logger = structlog.get_logger()
+
 
 @setup_logging.connect
 def keep_logging_configuration(**_: object) -> None:
     """Celery replaces the root logger's handlers unless this signal has a receiver."""
+
+
+@task_prerun.connect
+def bind_job_to_logs(task: "Task[Any, Any]", task_id: str, **_: object) -> None:
+    structlog.contextvars.bind_contextvars(job=task.name, job_id=task_id)
+
+
+@task_postrun.connect
+def log_job_outcome(state: str, **_: object) -> None:
+    logger.info("job", state=state)
+    structlog.contextvars.clear_contextvars()
 
 
 def import_jobs() -> None:
@@ -34,7 +50,9 @@ def import_jobs() -> None:
 def run_worker(queues: str = ALL_QUEUES, concurrency: int = 2) -> None:
     """Run background jobs."""
     import_jobs()
-    celery_app.start(["--quiet", "worker", f"--queues={queues}", f"--concurrency={concurrency}"])
+    # Two workers on one host need different names.
+    options = [f"--queues={queues}", f"--concurrency={concurrency}", f"--hostname={queues}@%h"]
+    celery_app.start(["--quiet", "worker", *options])
 
 
 def run_beat(schedule_file: Path) -> None:

@@ -1,6 +1,7 @@
 """Writes and removes export archives."""
 
-from contextlib import suppress
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
 from datetime import timedelta
 from pathlib import Path
 from uuid import UUID
@@ -24,6 +25,18 @@ def get_archive_path(export_id: UUID) -> Path:
     return get_exports_directory() / f"{export_id}.zip"
 
 
+@contextmanager
+def create_archive(path: Path) -> Iterator[ZipFile]:
+    """Deletes a partial archive, which would otherwise keep a full disk full."""
+    path.parent.mkdir(exist_ok=True)
+    try:
+        with ZipFile(path, "w") as archive:
+            yield archive
+    except OSError:
+        path.unlink(missing_ok=True)
+        raise
+
+
 def write_media_files(session: Session, archive: ZipFile, profile_id: UUID) -> None:
     for item in session.scalars(
         select(MediaItem).where(
@@ -45,8 +58,7 @@ def write_archive(session: Session, export_id: UUID) -> None:
         return
     documents = {"account.json": collect_account_data(session, export.user_id)}
     path = get_archive_path(export_id)
-    path.parent.mkdir(exist_ok=True)
-    with ZipFile(path, "w") as archive:
+    with create_archive(path) as archive:
         if export.profile_id is not None:
             documents["profile.json"] = collect_profile_data(session, export.profile_id)
             write_media_files(session, archive, export.profile_id)

@@ -9,7 +9,14 @@ from fastapi.responses import JSONResponse
 from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
 
-from marquee.core.errors import AppError, InvalidInputError, NotFoundError, ServiceUnavailableError
+from marquee.core.errors import (
+    AppError,
+    InvalidInputError,
+    NotFoundError,
+    ServiceUnavailableError,
+    StorageUnavailableError,
+)
+from marquee.core.logs import add_request_id
 from marquee.core.schemas import ApiModel
 
 logger = structlog.get_logger()
@@ -59,6 +66,17 @@ def install_error_handlers(app: FastAPI) -> None:
             ServiceUnavailableError("Database is unavailable", retry_after=timedelta(seconds=2))
         )
 
+    @app.exception_handler(OSError)
+    async def handle_storage_failure(_: Request, error: OSError) -> JSONResponse:
+        logger.error("storage_unavailable", errno=error.errno, exc_info=error)
+        message = f"A file operation failed: {error.strerror}"
+        return build_error_response(
+            StorageUnavailableError(message, retry_after=timedelta(minutes=1))
+        )
+
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, error: Exception) -> JSONResponse:
-        return build_error_response(AppError(f"Unexpected {type(error).__name__}"))
+        response = build_error_response(AppError(f"Unexpected {type(error).__name__}"))
+        # Starlette runs this handler outside every middleware.
+        add_request_id(response.headers)
+        return response

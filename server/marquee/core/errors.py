@@ -68,5 +68,9 @@ class ServiceUnavailableError(AppError):
     code = "service_unavailable"
 
 
+class StorageUnavailableError(ServiceUnavailableError):
+    code = "storage_unavailable"
+
+
 def collect_error_codes(error_class: type[AppError] = AppError) -> set[str]:
     return {error_class.code}.union(*map(collect_error_codes, error_class.__subclasses__()))

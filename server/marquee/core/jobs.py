@@ -16,6 +16,15 @@ from marquee.core.settings import Settings
 DEFAULT_QUEUE = "default"
 # Transcodes and exports take minutes, so a deployment can keep them away from sign-in emails.
 FILES_QUEUE = "files"
+REDIS_TRANSPORT_OPTIONS = {
+    # A request publishes its jobs before it answers, so it must not wait for an absent broker.
+    "max_retries": 0,
+    "socket_connect_timeout": 2,
+    "socket_timeout": 2,
+    # With emulation, Kombu crashes a worker that holds a message when Redis restarts. The sweeps
+    # repeat a lost job sooner than Redis would redeliver it.
+    "ack_emulation": False,
+}
 
 logger = structlog.get_logger()
 celery_app = Celery("marquee")
@@ -26,7 +35,6 @@ celery_app.conf.update(
         "marquee.accounts.jobs.erase_deleted_data": {"queue": FILES_QUEUE},
         "marquee.media.jobs.process_media_item": {"queue": FILES_QUEUE},
     },
-    task_acks_late=True,
     task_ignore_result=True,
     task_publish_retry=False,
     worker_prefetch_multiplier=1,
@@ -37,7 +45,11 @@ celery_app.conf.update(
 
 
 def configure_broker(settings: Settings) -> None:
-    celery_app.conf.update(broker_url=settings.celery_broker_url)
+    is_redis = settings.celery_broker_url.startswith("redis")
+    celery_app.conf.update(
+        broker_url=settings.celery_broker_url,
+        broker_transport_options=REDIS_TRANSPORT_OPTIONS if is_redis else {},
+    )
 
 
 def schedule_job(job: "Task[Any, Any]", schedule: timedelta | crontab) -> None:

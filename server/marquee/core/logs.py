@@ -11,7 +11,13 @@ from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from structlog.typing import ExcInfo, Processor
 
-from marquee.core.settings import Settings
+from marquee.core.settings import LogFormat, Settings
+
+CONTEXT_PROCESSORS: list[Processor] = [
+    structlog.contextvars.merge_contextvars,
+    structlog.processors.add_log_level,
+    structlog.processors.TimeStamper(fmt="iso"),
+]
 
 logger = structlog.get_logger()
 
@@ -22,34 +28,41 @@ def describe_exception(exc_info: ExcInfo) -> str:
     return "".join(traceback.format_tb(stack)) + error_class.__name__
 
 
-def configure_logging(settings: Settings) -> None:
-    renderers: list[Processor]
-    if settings.log_format == "json":
-        renderers = [
-            structlog.processors.ExceptionRenderer(describe_exception),
-            structlog.processors.JSONRenderer(),
-        ]
-    else:
-        renderers = [
-            structlog.dev.ConsoleRenderer(exception_formatter=structlog.dev.plain_traceback)
-        ]
-    processors: list[Processor] = [
-        structlog.contextvars.merge_contextvars,
-        structlog.processors.add_log_level,
-        structlog.processors.TimeStamper(fmt="iso"),
+def list_renderers(log_format: LogFormat) -> list[Processor]:
+    if log_format == "console":
+        return [structlog.dev.ConsoleRenderer(exception_formatter=structlog.dev.plain_traceback)]
+    return [
+        structlog.processors.ExceptionRenderer(describe_exception),
+        structlog.processors.JSONRenderer(),
     ]
+
+
+def create_library_formatter(log_format: LogFormat) -> logging.Formatter:
+    return structlog.stdlib.ProcessorFormatter(
+        # A record's arguments can be user data: Celery passes the exception's message as one.
+        use_get_message=log_format == "console",
+        foreign_pre_chain=[*CONTEXT_PROCESSORS, structlog.stdlib.add_logger_name],
+        processors=[
+            structlog.stdlib.ProcessorFormatter.remove_processors_meta,
+            *list_renderers(log_format),
+        ],
+    )
+
+
+def configure_logging(settings: Settings) -> None:
     structlog.configure(
-        processors=processors + renderers, logger_factory=structlog.WriteLoggerFactory(sys.stderr)
+        processors=CONTEXT_PROCESSORS + list_renderers(settings.log_format),
+        logger_factory=structlog.WriteLoggerFactory(sys.stderr),
     )
     # Libraries log through the standard module; below WARNING they print URLs and arguments.
     handler = logging.StreamHandler()
-    handler.setFormatter(
-        structlog.stdlib.ProcessorFormatter(
-            foreign_pre_chain=processors,
-            processors=[structlog.stdlib.ProcessorFormatter.remove_processors_meta, *renderers],
-        )
-    )
+    handler.setFormatter(create_library_formatter(settings.log_format))
     logging.basicConfig(level=logging.WARNING, handlers=[handler], force=True)
+    logging.captureWarnings(True)
+
+
+def add_request_id(headers: MutableHeaders) -> None:
+    headers["X-Request-Id"] = structlog.contextvars.get_contextvars()["request_id"]
 
 
 class RequestLogMiddleware:
@@ -60,16 +73,15 @@ class RequestLogMiddleware:
         if scope["type"] != "http":
             await self.app(scope, receive, send)
             return
-        request_id = uuid4().hex
         started_at = time.perf_counter()
         status = 500
-        structlog.contextvars.bind_contextvars(request_id=request_id)
+        structlog.contextvars.bind_contextvars(request_id=uuid4().hex)
 
         async def send_with_request_id(message: Message) -> None:
             nonlocal status
             if message["type"] == "http.response.start":
                 status = message["status"]
-                MutableHeaders(scope=message)["X-Request-Id"] = request_id
+                add_request_id(MutableHeaders(scope=message))
             await send(message)
 
         try:

@@ -6,6 +6,8 @@ from typing import Literal, Self
 from pydantic import Field, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+LogFormat = Literal["json", "console"]
+
 
 class Settings(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True)
@@ -23,7 +25,7 @@ class Settings(BaseSettings):
     smtp_password: SecretStr | None = None
     mail_from: str
     support_email: str
-    log_format: Literal["json", "console"] = "json"
+    log_format: LogFormat = "json"
 
     @field_validator("public_url")
     @classmethod

@@ -1,9 +1,4 @@
-from marquee.core.errors import (
-    ConflictError,
-    InvalidInputError,
-    PayloadTooLargeError,
-    ServiceUnavailableError,
-)
+from marquee.core.errors import ConflictError, InvalidInputError, PayloadTooLargeError
 
 
 class MediaTooLargeError(PayloadTooLargeError):
@@ -20,7 +15,3 @@ class MediaOrderStaleError(ConflictError):
 
 class InvalidProfilePhotoError(InvalidInputError):
     code = "invalid_profile_photo"
-
-
-class StorageUnavailableError(ServiceUnavailableError):
-    code = "storage_unavailable"

@@ -18,6 +18,7 @@ from marquee.core.jobs import (
     run_in_batches,
     schedule_job,
 )
+from marquee.core.storage import DISK_FULL_ERROR_NUMBERS
 from marquee.media.files import ItemFiles, MediaVariant, get_variant_path, list_marked_files
 from marquee.media.processing.pipeline import process_file
 from marquee.media.processing.results import OutputPaths, ProcessedMedia, UnusableMediaError
@@ -54,6 +55,10 @@ def process_media_item(media_id: str) -> None:
         try:
             if record_attempt(files):
                 record_outcome(files, convert_source(item))
+        except OSError as error:
+            if error.errno in DISK_FULL_ERROR_NUMBERS:
+                revert_attempt(files)
+            raise
         finally:
             delete_unused_files(files)
 
@@ -96,6 +101,15 @@ def record_attempt(files: ItemFiles) -> bool:
         return True
 
 
+def revert_attempt(files: ItemFiles) -> None:
+    """A full disk says nothing about the source, so the item waits for free space."""
+    with open_transaction() as session:
+        if item := lock_unprocessed_item(session, files):
+            item.attempt_count -= 1
+            for variant in MediaVariant:
+                get_variant_path(item, variant).unlink(missing_ok=True)
+
+
 def convert_source(item: MediaItem) -> ProcessedMedia | MediaFailureReason:
     output_paths = OutputPaths(
         file=get_variant_path(item, MediaVariant.FILE),
@@ -104,7 +118,7 @@ def convert_source(item: MediaItem) -> ProcessedMedia | MediaFailureReason:
     try:
         return process_file(item.kind, ItemFiles.from_item(item).source_path, output_paths)
     except UnusableMediaError as error:
-        logger.info("media_unusable", media_id=str(item.id), detail=str(error))
+        logger.info("media_unusable", media_id=str(item.id), reason=error.reason)
         return error.reason
 
 

@@ -2,10 +2,8 @@
 
 from collections.abc import AsyncGenerator, AsyncIterator
 from contextlib import asynccontextmanager
-from datetime import timedelta
 from uuid import UUID, uuid4
 
-import structlog
 from fastapi import Request
 from fastapi.exceptions import RequestValidationError
 from pydantic import ValidationError
@@ -22,7 +20,7 @@ from marquee.catalog.limits import LIMITS
 from marquee.core.body_limit import MEGABYTE, set_body_limit
 from marquee.core.database import run_in_transaction
 from marquee.core.errors import AppError, InvalidInputError
-from marquee.media.errors import MediaTooLargeError, StorageUnavailableError
+from marquee.media.errors import MediaTooLargeError
 from marquee.media.files import ItemFiles
 from marquee.media.schemas import NewMedia
 from marquee.media.service import create_media_item
@@ -38,21 +36,12 @@ MAX_FILE_BYTES: dict[str, int] = {
 # Room for the multipart boundaries and the text fields, beside a file of exactly the limit.
 FORM_OVERHEAD_BYTES = 16 * 1024
 MAX_FIELD_COUNT = 10
-STORAGE_RETRY_DELAY = timedelta(minutes=1)
-
-logger = structlog.get_logger()
 
 
 async def receive_upload(request: Request, caller: Caller) -> MediaItem:
     require_role(caller, Role.STUDENT, Role.PARENT)
-    try:
-        async with read_upload_form(request) as details:
-            return await store_upload(caller, details)
-    except OSError as error:
-        logger.exception("media_write_failed")
-        raise StorageUnavailableError(
-            f"The upload could not be written: {error.strerror}", retry_after=STORAGE_RETRY_DELAY
-        ) from error
+    async with read_upload_form(request) as details:
+        return await store_upload(caller, details)
 
 
 @asynccontextmanager

@@ -1,3 +1,4 @@
+import errno
 import os
 import shutil
 from datetime import timedelta
@@ -17,6 +18,11 @@ from tests.media.files import write_video
 def crash_during_processing(kind, source_path, output_paths):
     output_paths.file.write_bytes(b"partial output")
     raise MemoryError
+
+
+def fill_disk_during_processing(kind, source_path, output_paths):
+    output_paths.file.write_bytes(b"partial output")
+    raise OSError(errno.ENOSPC, "No space left on device")
 
 
 @pytest.fixture
@@ -121,6 +127,31 @@ def test_file_that_crashes_every_worker_ends_as_failed(
 
     assert load_item(media_id).failure_reason == MediaFailureReason.PROCESSING_ERROR
     assert list_file_names() == []
+
+
+def test_item_outlasts_a_full_disk(student, upload, run_retry_sweep, monkeypatch, load_item):
+    media_id = upload(student).json()["id"]
+    monkeypatch.setattr(jobs, "process_file", fill_disk_during_processing)
+    for _ in range(jobs.MAX_ATTEMPT_COUNT):
+        with pytest.raises(OSError, match="No space"):
+            run_retry_sweep()
+    monkeypatch.setattr(jobs, "process_file", process_file)
+
+    run_retry_sweep()
+
+    assert load_item(media_id).status == MediaStatus.READY
+
+
+def test_full_disk_leaves_no_partial_output(
+    student, upload, run_jobs, monkeypatch, list_file_names
+):
+    upload(student)
+    monkeypatch.setattr(jobs, "process_file", fill_disk_during_processing)
+
+    with pytest.raises(OSError, match="No space"):
+        run_jobs()
+
+    assert "file.jpg" not in list_file_names()
 
 
 def test_item_deleted_during_processing_keeps_no_file(

@@ -11,6 +11,7 @@ import av
 from av.container import InputContainer, OutputContainer
 from av.stream import Disposition, Stream
 
+from marquee.core.storage import DISK_FULL_ERROR_NUMBERS
 from marquee.media.processing.results import UnusableMediaError
 from marquee.models.media import MediaFailureReason
 
@@ -22,7 +23,7 @@ STILL_IMAGE_BRANDS = frozenset({"heic", "heix", "mif1", "avif"})
 ESTIMATED_DURATION_FORMATS = frozenset({"aac", "amr"})
 MIN_READABLE_FRACTION = 0.9
 MP4_BOX_HEADER = struct.Struct(">I4sQ")
-RESOURCE_ERROR_NUMBERS = frozenset({errno.ENOSPC, errno.EDQUOT, errno.ENOMEM})
+RESOURCE_ERROR_NUMBERS = DISK_FULL_ERROR_NUMBERS | {errno.ENOMEM}
 
 
 @contextmanager
