@@ -486,6 +486,7 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'active' AND visibility = 'recruiters'"),
         postgresql_include=[
             "updated_at",
+            "display_name",
             "track",
             "position_or_focus",
             "team_category",
@@ -503,6 +504,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("status = 'active' AND visibility = 'recruiters'"),
         postgresql_include=[
+            "display_name",
             "track",
             "position_or_focus",
             "team_category",
@@ -521,6 +523,7 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'active' AND visibility = 'recruiters'"),
         postgresql_include=[
             "updated_at",
+            "display_name",
             "track",
             "discipline",
             "position_or_focus",
@@ -541,6 +544,7 @@ def upgrade() -> None:
         postgresql_include=[
             "id",
             "updated_at",
+            "display_name",
             "track",
             "position_or_focus",
             "team_category",
@@ -548,6 +552,9 @@ def upgrade() -> None:
             "has_video",
             "birth_date",
         ],
+    )
+    op.create_index(
+        "ix_student_profiles_search_min_gpa", "student_profiles", ["normalized_gpa"], unique=False
     )
     op.create_index(
         "ix_student_profiles_search_name",
@@ -567,7 +574,6 @@ def upgrade() -> None:
         ["position_or_focus"],
         unique=False,
         postgresql_using="gin",
-        postgresql_where=sa.text("status = 'active' AND visibility = 'recruiters'"),
     )
     op.create_index(
         "ix_student_profiles_search_state",
@@ -578,6 +584,7 @@ def upgrade() -> None:
         postgresql_include=[
             "id",
             "updated_at",
+            "display_name",
             "track",
             "position_or_focus",
             "team_category",
@@ -593,6 +600,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("status = 'active' AND visibility = 'recruiters'"),
         postgresql_include=[
+            "display_name",
             "track",
             "discipline",
             "position_or_focus",
