@@ -10,6 +10,7 @@ from pydantic import TypeAdapter, ValidationError
 from sqlalchemy.exc import OperationalError
 
 from marquee import worker
+from marquee.accounts.deletion import delete_account
 from marquee.auth.users import find_user
 from marquee.core.database import open_transaction
 from marquee.core.runtime import configure_process
@@ -61,6 +62,17 @@ def create_admin(email: str, name: str = "Marquee admin") -> None:
     typer.echo(f"Created admin {email}")
 
 
+def delete_user_account(email: str) -> None:
+    """Delete an account at its owner's request. A suspended user cannot do so in the app."""
+    typer.confirm(f"Delete the account of {email} and its data for good?", abort=True)
+    with open_transaction() as session:
+        user = find_user(session, email.strip().lower())
+        if user is None:
+            raise typer.BadParameter(f"{email} has no account")
+        delete_account(session, user.id)
+    typer.echo(f"Deleted {email}")
+
+
 def create_cli() -> typer.Typer:
     """The commands that production and development share."""
     cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
@@ -68,6 +80,7 @@ def create_cli() -> typer.Typer:
     cli.command("beat")(run_beat)
     cli.command("migrate")(upgrade_database)
     cli.command("create-admin")(create_admin)
+    cli.command("delete-account")(delete_user_account)
     return cli
 
 

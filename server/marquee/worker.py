@@ -13,13 +13,11 @@ ALL_QUEUES = f"{DEFAULT_QUEUE},{FILES_QUEUE}"
 PACKAGES_WITH_JOBS = [
     "marquee.accounts",
     "marquee.auth",
-    "marquee.discovery",
     "marquee.families",
     "marquee.media",
     "marquee.messaging",
     "marquee.moderation",
     "marquee.notifications",
-    "marquee.outreach",
     "marquee.programs",
     "marquee.tracker",
 ]

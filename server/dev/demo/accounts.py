@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 from dev.demo.students import CREATIVE, OTHER_STUDENTS, STUDENT, YOUNGER_SIBLING, DemoStudent
 from marquee.catalog.disciplines import get_discipline
 from marquee.core.clock import get_now, get_today
+from marquee.families.schemas import GUARDIAN_STATEMENT
 from marquee.models.families import ParentLink
 from marquee.models.organizations import (
     Membership,
@@ -116,10 +117,11 @@ def seed_accounts(session: Session) -> None:
         add_profile(session, STUDENT, add_user(session, "student", STUDENT.name, Role.STUDENT)),
         add_profile(session, YOUNGER_SIBLING, None),
     ):
-        statement = "I am an adult and this student's parent or legal guardian."
         session.add(
             ParentLink(
-                parent_user_id=parent.id, profile_id=profile.id, guardian_statement=statement
+                parent_user_id=parent.id,
+                profile_id=profile.id,
+                guardian_statement=GUARDIAN_STATEMENT,
             )
         )
     for number, student in enumerate(OTHER_STUDENTS, start=1):

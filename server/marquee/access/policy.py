@@ -13,7 +13,7 @@ from marquee.models.messaging import Block
 from marquee.models.outreach import ShareLink
 from marquee.models.profiles import StudentProfile, Visibility
 from marquee.models.programs import RosterEntry
-from marquee.models.users import Role
+from marquee.models.users import Role, User, UserStatus
 
 Condition = ColumnElement[bool]
 
@@ -28,7 +28,19 @@ def build_profile_row_condition(table: type[Any], *conditions: Condition) -> Con
     return subquery.correlate_except(table)
 
 
+def build_active_parent_condition(*link_conditions: Condition) -> Condition:
+    """A parent who is not suspended has a link that meets `link_conditions`."""
+    is_active = exists().where(
+        User.id == ParentLink.parent_user_id, User.status == UserStatus.ACTIVE
+    )
+    return build_profile_row_condition(
+        ParentLink, is_active.correlate_except(User), *link_conditions
+    )
+
+
 HAS_PARENT = build_profile_row_condition(ParentLink)
+# A parent linked after a share link's creation was never told about it.
+IS_INFORMED_LINK: Condition = ParentLink.created_at <= ShareLink.created_at
 
 
 def build_age_condition(minimum_age: int) -> Condition:
@@ -96,13 +108,11 @@ def build_data_rights_condition(caller: Caller) -> Condition:
     return build_linked_condition(caller)
 
 
-def build_sole_manager_condition(caller: Caller) -> Condition:
-    """Profiles that are deleted together with the caller's account."""
-    if caller.role == Role.PARENT:
-        is_other_link = ParentLink.parent_user_id != caller.id
-        has_other_parent = build_profile_row_condition(ParentLink, is_other_link)
-        return build_linked_condition(caller) & StudentProfile.user_id.is_(None) & ~has_other_parent
-    return build_linked_condition(caller)
+def build_sole_manager_condition(user_id: UUID) -> Condition:
+    """Among the user's own or linked profiles, those that are deleted with the account."""
+    has_other_parent = build_profile_row_condition(ParentLink, ParentLink.parent_user_id != user_id)
+    is_own = StudentProfile.user_id.is_not_distinct_from(user_id)
+    return is_own | (StudentProfile.user_id.is_(None) & ~has_other_parent)
 
 
 def build_roster_condition(organization_id: UUID) -> Condition:
@@ -123,16 +133,12 @@ def build_recruiter_condition(recruiter_id: UUID | ColumnElement[UUID]) -> Condi
 
 def build_share_link_condition() -> Condition:
     """Joined with ShareLink: the link's holder sees the profile."""
-    # A parent linked later was never told about the link.
-    has_informed_parent = build_profile_row_condition(
-        ParentLink, ParentLink.created_at <= ShareLink.created_at
-    )
     return (
         IS_LISTED
         & (ShareLink.visibility_version == StudentProfile.visibility_version)
         & (ShareLink.expires_at > get_now())
         & build_age_condition(CONSENT_AGE)
-        & (build_age_condition(ADULT_AGE) | has_informed_parent)
+        & (build_age_condition(ADULT_AGE) | build_active_parent_condition(IS_INFORMED_LINK))
     )
 
 

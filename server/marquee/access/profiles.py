@@ -27,6 +27,14 @@ def load_profile(
     return profile
 
 
+def lock_profile(session: Session, profile_id: UUID) -> StudentProfile:
+    """Returns the current row without an access check. The lock serializes its writers."""
+    session.flush()
+    return session.get_one(
+        StudentProfile, profile_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+
+
 def matches_condition(session: Session, profile_id: UUID, condition: policy.Condition) -> bool:
     statement = select(StudentProfile.id).where(StudentProfile.id == profile_id, condition)
     return session.scalar(statement) is not None

@@ -11,10 +11,11 @@ from marquee.access.caller import Caller
 from marquee.access.profiles import load_profile, matches_condition
 from marquee.accounts.retention import retain_texts_sent_to_minors
 from marquee.auth.sessions import end_user_sessions
+from marquee.auth.users import lock_student_user, lock_user
 from marquee.core.clock import get_now
 from marquee.core.errors import ForbiddenError
 from marquee.families.erasure import delete_user_invitations
-from marquee.families.service import publish_family_change, remove_parent_link
+from marquee.families.service import lock_family_profiles, publish_family_change, remove_parent_link
 from marquee.messaging.anonymization import anonymize_profile_messages, anonymize_user_messages
 from marquee.models.families import ParentLink
 from marquee.models.profiles import ProfileStatus, StudentProfile, Visibility
@@ -35,6 +36,7 @@ def close_account(session: Session, user: User) -> None:
         retain_texts_sent_to_minors(session, user)
     user.status = UserStatus.DELETED
     user.deleted_at = get_now()
+    user.display_name = ""
     end_user_sessions(session, user.id)
     anonymize_user_messages(session, user.id)
     program_erasure.erase_user_data(session, user)
@@ -50,7 +52,7 @@ def delete_profile(session: Session, profile: StudentProfile) -> None:
     profile.status = ProfileStatus.DELETED
     profile.purge_at = get_now() + ERASURE_DELAY
     anonymize_profile_messages(session, profile.id)
-    program_erasure.erase_profile_data(session, profile.id)
+    program_erasure.erase_profile_data(session, profile)
     session.execute(delete(DataExport).where(DataExport.profile_id == profile.id))
     if profile.user_id is not None:
         close_account(session, session.get_one(User, profile.user_id))
@@ -65,19 +67,18 @@ def load_profile_with_data_rights(
     return profile
 
 
-def delete_account(session: Session, caller: Caller) -> None:
-    user = session.get_one(User, caller.id, with_for_update={"key_share": True})
+def delete_managed_profile(session: Session, caller: Caller, profile_id: UUID) -> None:
+    lock_student_user(session, profile_id)
+    delete_profile(session, load_profile_with_data_rights(session, caller, profile_id))
+
+
+def delete_account(session: Session, user_id: UUID) -> None:
+    user = lock_user(session, user_id)
     # Locking first makes two parents who leave together see each other's departure.
-    linked_profiles = session.scalars(
-        select(StudentProfile)
-        .where(policy.build_linked_condition(caller))
-        .order_by(StudentProfile.id)
-        .with_for_update(key_share=True, of=StudentProfile)
-    ).all()
-    for profile in linked_profiles:
-        if matches_condition(session, profile.id, policy.build_sole_manager_condition(caller)):
+    for profile in lock_family_profiles(session, user_id):
+        if matches_condition(session, profile.id, policy.build_sole_manager_condition(user_id)):
             delete_profile(session, profile)
-    links = session.scalars(select(ParentLink).where(ParentLink.parent_user_id == user.id))
+    links = session.scalars(select(ParentLink).where(ParentLink.parent_user_id == user_id))
     for link in links.all():
         remove_parent_link(session, link)
     close_account(session, user)

@@ -3,7 +3,7 @@
 import shutil
 from collections.abc import Sequence
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, exists, select
 from sqlalchemy.orm import Session
 
 from marquee.access import policy
@@ -13,8 +13,9 @@ from marquee.accounts.deletion import ERASURE_DELAY, delete_profile
 from marquee.accounts.service import SETUP_PERIOD
 from marquee.core.clock import get_now
 from marquee.core.storage import get_profile_directory
-from marquee.messaging.anonymization import anonymize_user_messages
+from marquee.models.organizations import Membership, Organization
 from marquee.models.profiles import ProfileStatus, StudentProfile
+from marquee.models.programs import Comment, RosterEntry
 from marquee.models.users import SignInCode, User
 
 BATCH_SIZE = 100
@@ -54,9 +55,6 @@ def erase_due_profiles(session: Session) -> int:
 
 
 def erase_users(session: Session, users: Sequence[User]) -> None:
-    for user in users:
-        # Covers a message that was in flight when the account closed.
-        anonymize_user_messages(session, user.id)
     session.execute(delete(SignInCode).where(SignInCode.email.in_([user.email for user in users])))
     session.execute(delete(User).where(User.id.in_([user.id for user in users])))
 
@@ -73,3 +71,12 @@ def erase_due_users(session: Session) -> int:
     ).all()
     erase_users(session, users)
     return len(users)
+
+
+def erase_unused_organizations(session: Session) -> None:
+    """An organization's name can be its deleted founder's own. Its open invitations go with it."""
+    is_unused = [
+        ~exists().where(model.organization_id == Organization.id)
+        for model in (Membership, RosterEntry, Comment)
+    ]
+    session.execute(delete(Organization).where(*is_unused))

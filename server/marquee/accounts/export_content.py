@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session
 
 from marquee.models.base import Base
-from marquee.models.discovery import SavedProfile, SavedSearch
+from marquee.models.discovery import ProfileVisit, SavedProfile, SavedSearch
 from marquee.models.families import ParentLink
 from marquee.models.media import MediaItem
 from marquee.models.messaging import Block, ContactRequest, Message
@@ -46,10 +46,17 @@ ACCOUNT_TABLES: list[ExportedTable] = [
         " request_emails_enabled created_at last_active_at",
     ),
     ("memberships", Membership, "user_id", "role title staff_url status rejection_reason"),
-    ("parentLinks", ParentLink, "parent_user_id", "profile_id can_edit guardian_statement"),
+    (
+        "parentLinks",
+        ParentLink,
+        "parent_user_id",
+        "profile_id can_edit guardian_statement created_at",
+    ),
     ("savedProfiles", SavedProfile, "recruiter_id", "profile_id followed status note created_at"),
     ("savedSearches", SavedSearch, "recruiter_id", "title filters created_at"),
-    ("sentRequests", ContactRequest, "recruiter_id", "id message status created_at"),
+    ("viewedProfiles", ProfileVisit, "recruiter_id", "profile_id visited_on"),
+    # Without `status`, which would tell a block from a profile that became private.
+    ("sentRequests", ContactRequest, "recruiter_id", "id message created_at"),
     ("sentMessages", Message, "sender_id", "request_id body sent_at"),
     ("writtenComments", Comment, "leader_id", "profile_id body created_at"),
     ("reports", Report, "reporter_id", "target_type reason status created_at"),
@@ -72,7 +79,7 @@ PROFILE_TABLES: list[ExportedTable] = [
         "applications",
         Application,
         "profile_id",
-        "id school_name status contact_name contact_email notes",
+        "id school_name status contact_name notes",
     ),
     (
         "recommendations",
@@ -85,6 +92,7 @@ PROFILE_TABLES: list[ExportedTable] = [
     ("consents", VisibilityConsent, "profile_id", "visibility consent_text created_at"),
     ("requests", ContactRequest, "profile_id", "id message status created_at"),
     ("blocks", Block, "profile_id", "recruiter_id created_at"),
+    ("rosterEntries", RosterEntry, "profile_id", "organization_id team_name joined_at"),
     ("leaderComments", Comment, "profile_id", "body created_at"),
 ]
 
@@ -126,9 +134,12 @@ def collect_profile_data(session: Session, profile_id: UUID) -> dict[str, Record
             RecommendationApplication.application_id.in_(application_ids),
         ),
         "programs": read_records(
-            session, Organization, "name type", Organization.id.in_(program_ids)
+            session, Organization, "id name type", Organization.id.in_(program_ids)
         ),
         "messages": read_records(
-            session, Message, "request_id body sent_at", Message.request_id.in_(request_ids)
+            session,
+            Message,
+            "request_id sender_role body sent_at",
+            Message.request_id.in_(request_ids),
         ),
     }

@@ -17,6 +17,7 @@ from marquee.accounts.errors import ExportLimitError
 from marquee.accounts.export_archive import EXPORT_LIFETIME, get_archive_path
 from marquee.accounts.jobs import build_export
 from marquee.accounts.schemas import ExportSummary, NewExport
+from marquee.auth.users import lock_account
 from marquee.core.clock import get_now
 from marquee.core.errors import ConflictError, NotFoundError
 from marquee.core.jobs import enqueue_after_commit
@@ -50,7 +51,11 @@ def load_export(session: Session, caller: Caller, export_id: UUID) -> DataExport
 
 
 def request_export(session: Session, caller: Caller, details: NewExport) -> DataExport:
-    if session.get(DataExport, details.id) is not None:
+    """A repeated details.id returns the same export, so a retry is safe."""
+    lock_account(session, caller.id)
+    if existing := session.get(DataExport, details.id):
+        if existing.user_id != caller.id:
+            raise ConflictError(f"id {details.id} belongs to another export", field="id")
         return load_export(session, caller, details.id)
     profile_id = details.profile_id
     if profile_id is not None or caller.role == Role.STUDENT:

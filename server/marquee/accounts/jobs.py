@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from marquee.accounts.erasure import erase_due_profiles, erase_due_users
+from marquee.accounts.erasure import erase_due_profiles, erase_due_users, erase_unused_organizations
 from marquee.accounts.export_archive import remove_stale_archives, write_archive
 from marquee.core.database import open_transaction
 from marquee.core.jobs import (
@@ -34,6 +34,7 @@ def erase_deleted_data() -> None:
     run_in_batches(erase_due_profiles)
     run_in_batches(erase_due_users)
     with open_transaction() as session:
+        erase_unused_organizations(session)
         remove_stale_archives(session)
 
 

@@ -36,7 +36,7 @@ def list_managed_students(session: Session, caller: Caller) -> list[ManagedStude
             policy.build_edit_condition(caller).label("can_edit"),
             policy.build_decide_condition(caller).label("can_decide"),
             policy.build_data_rights_condition(caller).label("can_export_or_delete"),
-            policy.build_sole_manager_condition(caller).label("is_deleted_with_account"),
+            policy.build_sole_manager_condition(caller.id).label("is_deleted_with_account"),
         )
         .where(policy.build_linked_condition(caller))
         .order_by(StudentProfile.birth_date, StudentProfile.id)

@@ -50,7 +50,7 @@ def update_me(body: AccountUpdate, caller: CurrentUser, session: DatabaseSession
 
 @router.delete("/me", status_code=204)
 def delete_me(caller: CurrentUser, session: DatabaseSession) -> None:
-    deletion.delete_account(session, caller)
+    deletion.delete_account(session, caller.id)
 
 
 @router.post("/me/onboarding/student")
@@ -92,8 +92,7 @@ def verify_email_change(body: EmailCode, caller: CurrentUser, session: DatabaseS
 
 @router.delete("/profiles/{profile_id}", status_code=204)
 def delete_profile(profile_id: UUID, caller: CurrentUser, session: DatabaseSession) -> None:
-    profile = deletion.load_profile_with_data_rights(session, caller, profile_id)
-    deletion.delete_profile(session, profile)
+    deletion.delete_managed_profile(session, caller, profile_id)
 
 
 @router.post("/exports", status_code=201)

@@ -7,7 +7,7 @@ from zoneinfo import available_timezones
 from pydantic import AfterValidator, StringConstraints
 
 from marquee.auth.schemas import StaffDetails
-from marquee.core.schemas import ApiModel, PersonName, RequestModel
+from marquee.core.schemas import ApiModel, ClientId, PersonName, RequestModel
 from marquee.models.organizations import MembershipStatus, OrganizationType
 from marquee.models.profiles import Track, Visibility
 from marquee.models.users import ExportStatus, Role, UserStatus
@@ -103,7 +103,7 @@ class StaffOnboarding(MembershipApplication):
 
 
 class NewExport(RequestModel):
-    id: UUID
+    id: ClientId
     profile_id: UUID | None = None
 
 

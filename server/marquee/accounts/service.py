@@ -11,16 +11,17 @@ from marquee.accounts.errors import EmailTakenError, NameLockedError
 from marquee.accounts.schemas import AccountUpdate, MembershipApplication, StaffOnboarding
 from marquee.auth.codes import redeem_code
 from marquee.auth.schemas import EmailCode
-from marquee.auth.users import add_pending_membership, assign_role, find_user
+from marquee.auth.users import add_pending_membership, assign_role, find_user, lock_account
 from marquee.core.clock import get_now
 from marquee.core.errors import ConflictError
 from marquee.core.settings import get_settings
 from marquee.models.organizations import Membership, MembershipStatus, Organization
-from marquee.models.users import Role, User
+from marquee.models.users import Role
 from marquee.notifications.emails import EmailContent
 from marquee.notifications.outbox import queue_email
 from marquee.profiles.schemas import NewProfile
 from marquee.profiles.service import create_profile
+from marquee.programs.erasure import forget_parent_email
 
 # How long an account lasts without a role, or under 13 without a parent.
 SETUP_PERIOD = timedelta(days=14)
@@ -68,7 +69,7 @@ def resubmit_membership(session: Session, caller: Caller, details: MembershipApp
 
 
 def update_account(session: Session, caller: Caller, changes: AccountUpdate) -> None:
-    user = session.get_one(User, caller.id)
+    user = lock_account(session, caller.id)
     if changes.display_name and changes.display_name != user.display_name:
         # A student's name belongs to the profile; an admin has vouched for a verified name.
         if caller.role == Role.STUDENT or caller.organization_id is not None:
@@ -83,11 +84,14 @@ def update_account(session: Session, caller: Caller, changes: AccountUpdate) -> 
 
 
 def change_email(session: Session, caller: Caller, proof: EmailCode) -> None:
+    user = lock_account(session, caller.id)
     # The code comes first, so only the address's owner learns whether it has an account.
     redeem_code(session, proof.email, proof.code)
     if find_user(session, proof.email) is not None:
         raise EmailTakenError("email already has an account", field="email")
-    session.get_one(User, caller.id).email = proof.email
+    # A deletion finds invitations by the current address only.
+    forget_parent_email(session, user.email)
+    user.email = proof.email
     notice = EmailContent(
         subject="Your Marquee email was changed",
         heading="Your sign-in email was changed",

@@ -6,11 +6,13 @@ import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
+from psycopg.errors import ForeignKeyViolation, UniqueViolation
+from sqlalchemy.exc import IntegrityError, OperationalError
 from starlette.exceptions import HTTPException
 
 from marquee.core.errors import (
     AppError,
+    ConflictError,
     InvalidInputError,
     NotFoundError,
     ServiceUnavailableError,
@@ -58,6 +60,14 @@ def install_error_handlers(app: FastAPI) -> None:
         return JSONResponse(
             {"code": code, "message": error.detail}, error.status_code, error.headers
         )
+
+    @app.exception_handler(IntegrityError)
+    async def handle_constraint_violation(_: Request, error: IntegrityError) -> JSONResponse:
+        """Services check first, so a key fails only after a concurrent insert or delete."""
+        if not isinstance(error.orig, UniqueViolation | ForeignKeyViolation):
+            raise error
+        logger.warning("write_conflict", constraint=error.orig.diag.constraint_name)
+        return build_error_response(ConflictError("A concurrent request changed the same data"))
 
     @app.exception_handler(OperationalError)
     async def handle_database_outage(_: Request, error: OperationalError) -> JSONResponse:

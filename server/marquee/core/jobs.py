@@ -4,11 +4,13 @@ from collections.abc import Callable
 from datetime import timedelta
 from functools import partial
 from typing import Any
+from uuid import UUID
 
 import structlog
 from celery import Celery, Task
 from celery.schedules import crontab
-from sqlalchemy.orm import Session
+from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from marquee.core.database import open_transaction, run_after_commit
 from marquee.core.settings import Settings
@@ -16,6 +18,7 @@ from marquee.core.settings import Settings
 DEFAULT_QUEUE = "default"
 # Transcodes and exports take minutes, so a deployment can keep them away from sign-in emails.
 FILES_QUEUE = "files"
+DELETE_BATCH_SIZE = 1000
 REDIS_TRANSPORT_OPTIONS = {
     # A request publishes its jobs before it answers, so it must not wait for an absent broker.
     "max_retries": 0,
@@ -75,3 +78,23 @@ def run_in_batches(process_batch: Callable[[Session], int]) -> None:
         with open_transaction() as session:
             if process_batch(session) == 0:
                 return
+
+
+def run_in_keyset_batches(process_batch: Callable[[Session, UUID | None], UUID | None]) -> None:
+    """Calls process_batch with the last id that it returned, until it returns None."""
+    last_id = None
+    while True:
+        with open_transaction() as session:
+            last_id = process_batch(session, last_id)
+        if last_id is None:
+            return
+
+
+def delete_in_batches(
+    id_column: InstrumentedAttribute[UUID], condition: ColumnElement[bool]
+) -> None:
+    """Deletes the rows of id_column's table that meet `condition`."""
+    batch_ids = select(id_column).where(condition).limit(DELETE_BATCH_SIZE)
+    # Repeating the condition spares a row that changed while the statement waited for its lock.
+    statement = delete(id_column.class_).where(id_column.in_(batch_ids), condition)
+    run_in_batches(lambda session: len(session.scalars(statement.returning(id_column)).all()))

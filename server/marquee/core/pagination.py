@@ -2,11 +2,12 @@
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
+from decimal import Decimal
 from functools import cache
 from types import GenericAlias
-from typing import Any, Generic, TypeVar
+from typing import Annotated, Any, Generic, TypeVar
 
-from pydantic import TypeAdapter
+from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import ColumnElement, Row, Select, literal, tuple_
 from sqlalchemy.orm import QueryableAttribute, Session
@@ -18,6 +19,12 @@ Item = TypeVar("Item")
 SortKey = ColumnElement[Any] | QueryableAttribute[Any]
 
 DEFAULT_PAGE_SIZE = 20
+# A cursor comes from the client, so its values are limited to what PostgreSQL accepts.
+STORABLE_TYPES: dict[type, Any] = {
+    str: StoredText,
+    int: Annotated[int, Field(ge=-(2**31), lt=2**31)],
+    Decimal: Annotated[Decimal, Field(max_digits=20)],
+}
 
 
 class Page(ApiModel, Generic[Item]):
@@ -27,7 +34,7 @@ class Page(ApiModel, Generic[Item]):
 
 @cache
 def get_cursor_adapter(value_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, ...]]:
-    item_types = tuple(StoredText if item is str else item for item in value_types)
+    item_types = tuple(STORABLE_TYPES.get(item, item) for item in value_types)
     cursor_type: Any = GenericAlias(tuple, item_types)
     return TypeAdapter(cursor_type)
 

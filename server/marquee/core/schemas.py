@@ -1,13 +1,18 @@
 """The base of every request and response schema, and field types that features share."""
 
-from typing import Annotated
+from collections.abc import Mapping
+from typing import Annotated, TypeVar
+from uuid import UUID, uuid4
 
+from fastapi.exceptions import RequestValidationError
 from pydantic import (
     AfterValidator,
     BaseModel,
     ConfigDict,
     EmailStr,
+    Field,
     StringConstraints,
+    ValidationError,
     field_validator,
 )
 from pydantic.alias_generators import to_camel
@@ -42,5 +47,17 @@ class RequestModel(ApiModel):
 
 # For text that arrives outside a RequestModel, such as a single query parameter.
 StoredText = Annotated[str, AfterValidator(reject_null_character)]
+# A client that generates the id can retry its request safely.
+ClientId = Annotated[UUID, Field(default_factory=uuid4)]
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
 PersonName = Annotated[str, StringConstraints(min_length=1, max_length=80)]
+Model = TypeVar("Model", bound=RequestModel)
+
+
+def parse_form_fields(model: type[Model], fields: Mapping[str, object]) -> Model:
+    """For a route that reads its own form. Errors have the format of any other request body."""
+    try:
+        return model.model_validate(dict(fields))
+    except ValidationError as error:
+        problems = [{**problem, "loc": ("body", *problem["loc"])} for problem in error.errors()]
+        raise RequestValidationError(problems) from error

@@ -7,6 +7,7 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session
 
 from marquee.access.caller import Caller
+from marquee.auth.users import lock_account
 from marquee.core.clock import get_now
 from marquee.core.errors import NotFoundError
 from marquee.discovery.cards import build_viewed_condition
@@ -15,7 +16,6 @@ from marquee.discovery.schemas import NewSavedSearch, SavedSearchResponse, Searc
 from marquee.discovery.search import build_match_count, select_match_count
 from marquee.models.discovery import SavedSearch
 from marquee.models.profiles import StudentProfile
-from marquee.models.users import User
 
 MAX_SAVED_SEARCHES = 20
 NEW_MATCH_COUNT_CAP = 99
@@ -63,7 +63,7 @@ def create_saved_search(
 ) -> SavedSearchResponse:
     """A repeated `details.id` returns the search that it already created."""
     # The lock serializes this recruiter's quota checks.
-    session.execute(select(User.id).where(User.id == caller.id).with_for_update(key_share=True))
+    lock_account(session, caller.id)
     search = find_saved_search(session, caller, details.id)
     if search is None:
         count_statement = select(func.count()).where(SavedSearch.recruiter_id == caller.id)

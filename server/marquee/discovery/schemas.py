@@ -8,7 +8,7 @@ from pydantic_core import PydanticCustomError
 
 from marquee.catalog.disciplines import DisciplineCode
 from marquee.catalog.states import StateCode, load_regions_by_code
-from marquee.core.schemas import ApiModel, RequestModel
+from marquee.core.schemas import ApiModel, ClientId, RequestModel
 from marquee.models.discovery import ProspectStatus
 from marquee.models.profiles import TeamCategory, Track
 
@@ -111,7 +111,7 @@ class FollowUpdateCount(ApiModel):
 
 
 class NewSavedSearch(RequestModel):
-    id: UUID
+    id: ClientId
     title: Annotated[str, Field(min_length=1, max_length=60)]
     filters: SearchFilters
 

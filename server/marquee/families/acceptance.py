@@ -9,7 +9,7 @@ from marquee.access import policy
 from marquee.access.age import is_under_13
 from marquee.access.caller import Caller
 from marquee.access.profiles import list_family_users, load_profile, matches_condition
-from marquee.auth.users import assign_role
+from marquee.auth.users import assign_role, lock_account
 from marquee.core.errors import InvalidInputError
 from marquee.core.secrets import hash_invitation_code
 from marquee.families.emails import build_parent_linked_email
@@ -25,7 +25,6 @@ from marquee.families.queries import build_received_invitation, list_open_invita
 from marquee.families.schemas import ParentAcceptance, ReceivedFamilyInvitation
 from marquee.families.service import (
     ensure_editing_parent,
-    lock_account,
     publish_family_change,
     require_student_capacity,
 )
@@ -90,7 +89,7 @@ def accept_parent_invitation(
     session: Session, caller: Caller, invitation_id: UUID, acceptance: ParentAcceptance
 ) -> UUID:
     """Returns the id of the linked profile."""
-    parent = lock_account(session, caller)
+    parent = lock_account(session, caller.id)
     invitation, profile = consume_invitation(session, caller, invitation_id, InvitationKind.PARENT)
     ensure_parent_role(session, parent, acceptance.display_name)
     # A linked parent can change their email to an address that has an open invitation.
@@ -115,7 +114,7 @@ def accept_parent_invitation(
 
 def accept_claim_invitation(session: Session, caller: Caller, invitation_id: UUID) -> UUID:
     """Makes the caller the student of a profile that a parent created, and returns its id."""
-    user = lock_account(session, caller)
+    user = lock_account(session, caller.id)
     _, profile = consume_invitation(session, caller, invitation_id, InvitationKind.STUDENT_CLAIM)
     if user.role is not None:
         raise NewAccountRequiredError(f"Requires an account without a role, got {user.role}")

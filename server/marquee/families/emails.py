@@ -1,6 +1,7 @@
 """Family emails. They name the student by first name only, in case an address is mistyped."""
 
 from marquee.access.age import is_under_13
+from marquee.core.names import extract_first_name
 from marquee.models.families import FamilyInvitation, InvitationKind
 from marquee.models.profiles import StudentProfile
 from marquee.notifications.emails import EmailContent, build_app_action
@@ -11,12 +12,8 @@ ABOUT_MARQUEE = (
 )
 
 
-def get_first_name(profile: StudentProfile) -> str:
-    return profile.display_name.partition(" ")[0]
-
-
 def describe_parent_role(invitation: FamilyInvitation, profile: StudentProfile) -> str:
-    student_name = get_first_name(profile)
+    student_name = extract_first_name(profile.display_name)
     if not invitation.can_edit:
         return f"You'll be able to follow {student_name}'s profile and tasks, but not change them."
     if is_under_13(profile.birth_date):
@@ -30,13 +27,14 @@ def describe_parent_role(invitation: FamilyInvitation, profile: StudentProfile) 
 def build_invitation_email(
     invitation: FamilyInvitation, profile: StudentProfile, inviter_name: str, code: str
 ) -> EmailContent:
+    student_name = extract_first_name(profile.display_name)
     if invitation.kind == InvitationKind.STUDENT_CLAIM:
         subject = f"{inviter_name} started a Marquee profile for you"
-        heading = f"Your profile is waiting, {get_first_name(profile)}"
+        heading = f"Your profile is waiting, {student_name}"
         details = "Accept to sign in on your own phone. Your parent stays linked and can help."
     else:
         subject = f"{inviter_name} invited you to Marquee"
-        heading = f"Are you {get_first_name(profile)}'s parent or guardian?"
+        heading = f"Are you {student_name}'s parent or guardian?"
         details = describe_parent_role(invitation, profile)
     return EmailContent(
         subject=subject,
@@ -56,7 +54,7 @@ def build_invitation_email(
 
 
 def build_parent_linked_email(profile: StudentProfile, parent_name: str) -> EmailContent:
-    student_name = get_first_name(profile)
+    student_name = extract_first_name(profile.display_name)
     return EmailContent(
         subject=f"{parent_name} is now linked to {student_name}'s profile",
         heading="A parent joined",

@@ -13,9 +13,10 @@ from marquee.access.profiles import list_family_users, load_profile
 from marquee.access.rate_limits import RateLimit, consume_rate_limit
 from marquee.core.clock import get_now
 from marquee.core.errors import ConflictError
+from marquee.core.names import extract_first_name
 from marquee.core.secrets import generate_invitation_code, hash_invitation_code
 from marquee.families import rules
-from marquee.families.emails import build_invitation_email, get_first_name
+from marquee.families.emails import build_invitation_email
 from marquee.families.errors import (
     AlreadyInFamilyError,
     FamilyInvitationLimitError,
@@ -90,7 +91,8 @@ def send_invitation(
         expires_at=get_now() + INVITATION_LIFETIME,
     )
     session.add(invitation)
-    inviter_name = get_first_name(profile) if caller.role == Role.STUDENT else caller.display_name
+    student_name = extract_first_name(profile.display_name)
+    inviter_name = student_name if caller.role == Role.STUDENT else caller.display_name
     queue_email(
         session, details.email, build_invitation_email(invitation, profile, inviter_name, code)
     )

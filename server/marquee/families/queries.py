@@ -8,8 +8,8 @@ from marquee.access.age import is_under_13
 from marquee.access.caller import Caller
 from marquee.access.profiles import load_profile
 from marquee.core.clock import get_now
+from marquee.core.names import extract_first_name
 from marquee.families import rules
-from marquee.families.emails import get_first_name
 from marquee.families.schemas import (
     Family,
     LinkedParent,
@@ -109,7 +109,7 @@ def build_received_invitation(
     return ReceivedFamilyInvitation(
         id=invitation.id,
         kind=invitation.kind,
-        student_first_name=get_first_name(profile),
+        student_first_name=extract_first_name(profile.display_name),
         inviting_parent_name=inviter.display_name if inviter.role == Role.PARENT else None,
         is_under_13=is_under_13(profile.birth_date),
         can_edit=invitation.can_edit,

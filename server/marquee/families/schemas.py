@@ -1,10 +1,10 @@
 from datetime import datetime
-from typing import Annotated, Literal
+from typing import Annotated, Literal, get_args
 from uuid import UUID
 
 from pydantic import StringConstraints
 
-from marquee.core.schemas import ApiModel, Email, PersonName, RequestModel
+from marquee.core.schemas import ApiModel, ClientId, Email, PersonName, RequestModel
 from marquee.models.families import InvitationKind
 from marquee.profiles.schemas import NewProfile
 
@@ -12,10 +12,11 @@ from marquee.profiles.schemas import NewProfile
 GuardianStatement = Literal[
     "I am 18 or older, and I am the parent or legal guardian of this student."
 ]
+GUARDIAN_STATEMENT: str = get_args(GuardianStatement)[0]
 
 
 class NewStudent(NewProfile):
-    link_id: UUID
+    link_id: ClientId
     guardian_statement: GuardianStatement
 
 
@@ -24,7 +25,7 @@ class LinkedStudent(ApiModel):
 
 
 class NewFamilyInvitation(RequestModel):
-    id: UUID
+    id: ClientId
     email: Email
 
 

@@ -5,11 +5,12 @@ from fastapi import UploadFile
 from pydantic import Field, StringConstraints
 
 from marquee.catalog.limits import LIMITS
+from marquee.core.contact_details import PUBLIC
 from marquee.core.schemas import ApiModel, RequestModel
 from marquee.models.media import MediaKind
 from marquee.profiles.media_items import MediaResponse
 
-MediaTitle = Annotated[str, StringConstraints(min_length=1, max_length=80)]
+MediaTitle = Annotated[str, StringConstraints(min_length=1, max_length=80), PUBLIC]
 
 
 class NewMedia(RequestModel):

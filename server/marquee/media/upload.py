@@ -5,8 +5,6 @@ from contextlib import asynccontextmanager
 from uuid import UUID, uuid4
 
 from fastapi import Request
-from fastapi.exceptions import RequestValidationError
-from pydantic import ValidationError
 from sqlalchemy.orm import Session
 from starlette.concurrency import run_in_threadpool
 from starlette.datastructures import FormData
@@ -20,6 +18,7 @@ from marquee.catalog.limits import LIMITS
 from marquee.core.body_limit import MEGABYTE, set_body_limit
 from marquee.core.database import run_in_transaction
 from marquee.core.errors import AppError, InvalidInputError
+from marquee.core.schemas import parse_form_fields
 from marquee.media.errors import MediaTooLargeError
 from marquee.media.files import ItemFiles
 from marquee.media.schemas import NewMedia
@@ -82,11 +81,7 @@ def limit_body_size(request: Request, max_file_bytes: int) -> None:
 
 
 def validate_form(form: FormData) -> NewMedia:
-    try:
-        details = NewMedia.model_validate(dict(form))
-    except ValidationError as error:
-        problems = [{**problem, "loc": ("body", *problem["loc"])} for problem in error.errors()]
-        raise RequestValidationError(problems) from error
+    details = parse_form_fields(NewMedia, form)
     max_file_bytes = MAX_FILE_BYTES[details.kind]
     if (details.file.size or 0) > max_file_bytes:
         raise MediaTooLargeError(

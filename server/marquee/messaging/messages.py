@@ -9,13 +9,15 @@ from sqlalchemy.orm import Session
 
 from marquee.access.caller import Caller
 from marquee.access.rate_limits import RateLimit, consume_rate_limit
+from marquee.auth.users import lock_account
 from marquee.core.clock import get_now
 from marquee.core.errors import ConflictError
 from marquee.core.events import EventKind, publish_event
+from marquee.core.names import extract_first_name
 from marquee.core.pagination import Page, fetch_page
 from marquee.messaging.errors import MessageLimitError, ThreadNotOpenError
 from marquee.messaging.notices import add_notices, clear_notices
-from marquee.messaging.participants import extract_first_name, publish_to_participants
+from marquee.messaging.participants import publish_to_participants
 from marquee.messaging.queries import AnyRow, AnySelect
 from marquee.messaging.schemas import MessageResponse, NewMessage
 from marquee.messaging.service import load_readable_request, lock_request, require_not_paused
@@ -124,6 +126,7 @@ def send_message(
     session: Session, caller: Caller, request_id: UUID, details: NewMessage
 ) -> MessageResponse:
     """A repeated details.id returns the stored message, so a retry is safe."""
+    lock_account(session, caller.id)
     request = lock_request(session, caller, request_id)
     statement = select_message_rows(request_id).where(
         Message.id == details.id, Message.sender_id == caller.id

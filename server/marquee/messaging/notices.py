@@ -5,13 +5,16 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from marquee.access.age import CONSENT_AGE
+from marquee.access.policy import build_age_condition
 from marquee.core.clock import get_now
 from marquee.messaging.participants import list_participants
 from marquee.models.messaging import ContactRequest, NoticeKind, RequestStatus, UnreadNotice
+from marquee.models.profiles import StudentProfile
 from marquee.models.users import User, UserStatus
 from marquee.notifications.emails import EmailContent, build_app_action
 from marquee.notifications.outbox import queue_emails
@@ -87,8 +90,10 @@ def is_notice_current(request: ContactRequest, kind: NoticeKind) -> bool:
 
 def send_due_emails(session: Session) -> int:
     """Handles one batch of notices and returns its size. A user gets one email per batch."""
+    # A child under 13 cannot answer a recruiter, so only the parents are emailed.
+    is_child = exists().where(StudentProfile.user_id == User.id, ~build_age_condition(CONSENT_AGE))
     rows = session.execute(
-        select(UnreadNotice, User, ContactRequest)
+        select(UnreadNotice, User, ContactRequest, is_child)
         .join(User, User.id == UnreadNotice.user_id)
         .join(ContactRequest, ContactRequest.id == UnreadNotice.request_id)
         .where(UnreadNotice.email_due_at <= get_now())
@@ -96,12 +101,13 @@ def send_due_emails(session: Session) -> int:
         .limit(BATCH_SIZE)
         .with_for_update(of=UnreadNotice, skip_locked=True)
     ).all()
-    participants = list_participants(session, {request.id for _, _, request in rows})
+    participants = list_participants(session, {row.ContactRequest.id for row in rows})
     emails: dict[str, EmailContent] = {}
-    for notice, user, request in rows:
+    for notice, user, request, is_recipient_child in rows:
         notice.email_due_at = None
         if (
             (request.id, user.id) in participants
+            and not is_recipient_child
             and is_email_enabled(user, notice.kind)
             and is_notice_current(request, notice.kind)
         ):

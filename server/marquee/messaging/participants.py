@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 
 from marquee.access import policy
 from marquee.core.events import Event, EventKind, publish_events
+from marquee.core.names import extract_first_name
 from marquee.messaging.conditions import (
     build_verified_recruiter_condition,
     build_visible_profile_condition,
@@ -17,10 +18,6 @@ from marquee.models.families import ParentLink
 from marquee.models.messaging import ContactRequest
 from marquee.models.profiles import StudentProfile
 from marquee.models.users import User, UserStatus
-
-
-def extract_first_name(display_name: str) -> str:
-    return display_name.partition(" ")[0]
 
 
 def list_participants(session: Session, request_ids: Collection[UUID]) -> set[tuple[UUID, UUID]]:

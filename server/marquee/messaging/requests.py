@@ -11,6 +11,7 @@ from marquee.access import policy
 from marquee.access.caller import Caller
 from marquee.access.profiles import load_profile, load_viewable_profile
 from marquee.access.rate_limits import RateLimit, consume_rate_limit
+from marquee.auth.users import lock_account
 from marquee.catalog.limits import LIMITS
 from marquee.core.clock import get_now
 from marquee.core.contact_details import reject_contact_details
@@ -71,6 +72,7 @@ def get_contact_status(session: Session, recruiter: Caller, profile_id: UUID) ->
 def create_request(session: Session, recruiter: Caller, details: NewContactRequest) -> None:
     """A repeated details.id changes nothing, so a retry is safe."""
     profile_id = details.profile_id
+    lock_account(session, recruiter.id)
     # Blocking takes the same lock, and get_contact_status checks access again under it.
     load_profile(session, profile_id, policy.build_view_condition(recruiter), lock=True)
     is_same_pair = build_pair_condition(recruiter.id, profile_id)

@@ -1,22 +1,22 @@
 from datetime import datetime
 from enum import StrEnum, auto
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from pydantic import Field
 
-from marquee.core.schemas import ApiModel, RequestModel
+from marquee.core.schemas import ApiModel, ClientId, RequestModel
 from marquee.models.messaging import RequestStatus
 from marquee.models.users import Role
 
 
 class NewContactRequest(RequestModel):
-    id: UUID = Field(default_factory=uuid4)
+    id: ClientId
     profile_id: UUID
     message: str = Field(min_length=1, max_length=1000)
 
 
 class NewMessage(RequestModel):
-    id: UUID = Field(default_factory=uuid4)
+    id: ClientId
     body: str = Field(min_length=1, max_length=2000)
 
 

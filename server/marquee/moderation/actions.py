@@ -3,12 +3,13 @@
 from datetime import date
 from uuid import UUID
 
+from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
 from marquee.access.age import is_under_13
 from marquee.access.caller import Caller
 from marquee.access.policy import HAS_PARENT
-from marquee.access.profiles import matches_condition
+from marquee.access.profiles import lock_profile, matches_condition
 from marquee.accounts.service import SETUP_PERIOD
 from marquee.core.clock import get_now
 from marquee.core.errors import InvalidInputError, NotFoundError
@@ -22,8 +23,8 @@ from marquee.messaging.anonymization import remove_message_text, remove_request_
 from marquee.messaging.service import close_threads
 from marquee.models.families import ParentLink
 from marquee.models.moderation import Report, ReportResolution, ReportStatus, ReportTargetType
+from marquee.models.outreach import ShareLink
 from marquee.models.profiles import StudentProfile
-from marquee.models.users import User
 from marquee.moderation import reports, suspensions
 from marquee.moderation.audit import log_admin_action
 from marquee.moderation.errors import AlreadyDecidedError
@@ -38,10 +39,20 @@ def load_reported_profile(session: Session, report: Report) -> StudentProfile:
     return profile
 
 
+def lock_reported_profile(session: Session, report: Report) -> StudentProfile:
+    return lock_profile(session, load_reported_profile(session, report).id)
+
+
+def remove_wrong_link(session: Session, link: ParentLink) -> None:
+    """Also revokes the profile's share links, whose addresses the removed adult has seen."""
+    remove_parent_link(session, link)
+    session.execute(delete(ShareLink).where(ShareLink.profile_id == link.profile_id))
+
+
 def remove_content(session: Session, report: Report) -> None:
     match report.target_type:
         case ReportTargetType.PROFILE:
-            remove_profile_text(session, load_reported_profile(session, report))
+            remove_profile_text(session, lock_reported_profile(session, report))
         case ReportTargetType.REQUEST:
             remove_request_text(session, report.target_id)
         case ReportTargetType.MESSAGE:
@@ -50,14 +61,14 @@ def remove_content(session: Session, report: Report) -> None:
             remove_comment_text(session, report.target_id)
         case ReportTargetType.PARENT_LINK:
             if link := session.get(ParentLink, report.target_id):
-                remove_parent_link(session, link)
+                remove_wrong_link(session, link)
 
 
 def suspend_subject(session: Session, report: Report) -> None:
     if report.target_type == ReportTargetType.PROFILE:
         suspensions.suspend_profile(session, load_reported_profile(session, report))
-    else:
-        suspensions.suspend_user(session, session.get_one(User, report.subject_user_id))
+    elif report.subject_user_id is not None:
+        suspensions.suspend_user(session, report.subject_user_id)
 
 
 def resolve_report(
@@ -78,7 +89,7 @@ def resolve_report(
 
 
 def correct_birth_date(session: Session, admin: Caller, report_id: UUID, birth_date: date) -> None:
-    profile = load_reported_profile(session, reports.load_report(session, report_id))
+    profile = lock_reported_profile(session, reports.load_report(session, report_id))
     change_birth_date(session, profile, birth_date)
     ensure_editing_parent(session, profile)
     if is_under_13(birth_date) and not matches_condition(session, profile.id, HAS_PARENT):
@@ -93,10 +104,11 @@ def remove_reported_link(session: Session, admin: Caller, report_id: UUID, link_
     link = session.get(ParentLink, link_id)
     if link is None or link.profile_id != profile.id:
         raise NotFoundError(f"Parent link {link_id} was not found")
-    remove_parent_link(session, link)
+    remove_wrong_link(session, link)
     log_admin_action(session, admin, "remove_parent_link", link_id)
 
 
 def remove_reported_media(session: Session, admin: Caller, report_id: UUID, media_id: UUID) -> None:
+    lock_reported_profile(session, reports.load_report(session, report_id))
     delete_media_item(session, reports.load_reported_media_item(session, report_id, media_id))
     log_admin_action(session, admin, "remove_media", media_id)

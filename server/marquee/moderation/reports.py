@@ -10,7 +10,8 @@ from sqlalchemy.orm import Session
 from marquee.access.caller import Caller
 from marquee.access.rate_limits import RateLimit, consume_rate_limit
 from marquee.access.signed_urls import sign_path
-from marquee.core.errors import NotFoundError
+from marquee.auth.users import lock_account
+from marquee.core.errors import ConflictError, NotFoundError
 from marquee.core.pagination import Page, fetch_page
 from marquee.models.families import ParentLink
 from marquee.models.media import MediaItem
@@ -37,7 +38,11 @@ REPORT_LIMIT = RateLimit("report", 50, timedelta(days=1), ReportLimitError)
 
 
 def create_report(session: Session, caller: Caller, details: NewReport) -> None:
-    if session.get(Report, details.id) is not None:
+    """A repeated details.id changes nothing, so a retry is safe."""
+    lock_account(session, caller.id)
+    if existing := session.get(Report, details.id):
+        if (existing.reporter_id, existing.target_id) != (caller.id, details.target_id):
+            raise ConflictError(f"id {details.id} belongs to another report", field="id")
         return
     evidence = collect_evidence(session, caller, details.target_type, details.target_id)
     consume_rate_limit(session, REPORT_LIMIT, caller.id)

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import StringConstraints
 
-from marquee.core.schemas import ApiModel, RequestModel
+from marquee.core.schemas import ApiModel, ClientId, RequestModel
 from marquee.models.moderation import ReportResolution, ReportStatus, ReportTargetType
 from marquee.models.organizations import MembershipStatus, OrganizationType
 from marquee.models.users import Role
@@ -14,7 +14,7 @@ Reason = Annotated[str, StringConstraints(min_length=1, max_length=1000)]
 
 
 class NewReport(RequestModel):
-    id: UUID
+    id: ClientId
     target_type: ReportTargetType
     target_id: UUID
     reason: Reason

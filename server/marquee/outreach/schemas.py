@@ -5,7 +5,7 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
-from marquee.core.schemas import ApiModel, Email, PersonName, RequestModel
+from marquee.core.schemas import ApiModel, ClientId, Email, PersonName, RequestModel
 from marquee.models.outreach import ApplicationStatus, RecommendationStatus
 from marquee.tracker.schemas import DueDate, TaskTitle
 
@@ -32,7 +32,7 @@ class ApplicationDetails(RequestModel):
 
 
 class NewDeadline(RequestModel):
-    id: UUID
+    id: ClientId
     title: TaskTitle
     due_date: DueDate
 

@@ -42,7 +42,7 @@ def find_share_blocker(session: Session, profile: StudentProfile) -> ShareBlocke
     if is_under_13(profile.birth_date):
         return ShareBlocker.UNDER_13
     if is_minor(profile.birth_date) and not matches_condition(
-        session, profile.id, policy.HAS_PARENT
+        session, profile.id, policy.build_active_parent_condition()
     ):
         return ShareBlocker.NEEDS_PARENT
     if profile.visibility != Visibility.RECRUITERS:

@@ -6,13 +6,14 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
+from marquee.access.profiles import lock_profile
 from marquee.catalog.limits import LIMITS
 from marquee.core.clock import get_now
 from marquee.models.media import MediaItem, MediaKind
 from marquee.models.profiles import Credit, StatLine, StudentProfile
 from marquee.profiles.completeness import compute_completeness
 from marquee.profiles.media_items import KINDS_WITH_POSTER
-from marquee.profiles.queries import load_profile_rows, lock_profile
+from marquee.profiles.queries import load_profile_rows
 
 NORMALIZED_GPA_SCALE = 4
 

@@ -16,7 +16,6 @@ from marquee.models.profiles import (
     ScheduleEvent,
     SectionRow,
     StatLine,
-    StudentProfile,
 )
 
 Row = TypeVar("Row", bound=SectionRow)
@@ -33,14 +32,6 @@ class ProfileRows:
     awards: Sequence[Award]
     events: Sequence[ScheduleEvent]
     ready_media: Sequence[MediaItem]
-
-
-def lock_profile(session: Session, profile_id: UUID) -> StudentProfile:
-    """Returns the current row under FOR NO KEY UPDATE, which serializes writers of one profile."""
-    session.flush()
-    return session.get_one(
-        StudentProfile, profile_id, with_for_update={"key_share": True}, populate_existing=True
-    )
 
 
 def list_section_rows(session: Session, model: type[Row], profile_id: UUID) -> Sequence[Row]:

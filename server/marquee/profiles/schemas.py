@@ -6,12 +6,12 @@ from uuid import UUID
 
 from marquee.catalog.disciplines import DisciplineCode
 from marquee.catalog.prompts import GuidedPrompt
+from marquee.core.contact_details import PUBLIC
 from marquee.core.schemas import ApiModel, PersonName, RequestModel
 from marquee.models.profiles import Track, Visibility
 from marquee.profiles.completeness import Completeness
 from marquee.profiles.media_items import MediaResponse
 from marquee.profiles.section_schemas import ProfileSections
-from marquee.profiles.section_updates import PUBLIC
 
 
 class NewProfile(RequestModel):

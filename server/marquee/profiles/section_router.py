@@ -9,6 +9,7 @@ from fastapi import APIRouter
 
 from marquee.access.caller import CurrentUser
 from marquee.access.profiles import load_family_profile
+from marquee.auth.users import lock_student_user
 from marquee.catalog.prompts import SectionName
 from marquee.core.database import DatabaseSession
 from marquee.profiles import sections
@@ -45,6 +46,7 @@ def get_profile_section(
 def update_basics_section(
     profile_id: UUID, body: BasicsUpdate, caller: CurrentUser, session: DatabaseSession
 ) -> ProfileDetail:
+    lock_student_user(session, profile_id)
     return sections.save_section(
         session, caller, profile_id, SectionName.BASICS, body, sections.apply_basics
     )

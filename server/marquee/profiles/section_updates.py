@@ -1,8 +1,7 @@
-"""Request bodies that replace the content of one section."""
+"""Request bodies that change one section. A list of items is replaced as a whole."""
 
 from decimal import Decimal
-from typing import Annotated, Literal, TypeVar
-from uuid import UUID
+from typing import Annotated, Any, Literal, TypeVar
 
 from pydantic import (
     AfterValidator,
@@ -18,20 +17,17 @@ from pydantic_core import PydanticCustomError
 from marquee.catalog.disciplines import DisciplineCode
 from marquee.catalog.limits import LIMITS
 from marquee.catalog.states import StateCode
-from marquee.core.contact_details import ContactDetailsError, has_contact_details
-from marquee.core.schemas import PersonName, RequestModel
+from marquee.core.contact_details import (
+    PUBLIC,
+    validate_public_url,
+)
+from marquee.core.schemas import ClientId, PersonName, RequestModel
 from marquee.models.profiles import TeamCategory, Track
 
 MIN_YEAR = 2000
 MAX_YEAR = 2100
-
-
-def validate_public_text(text: str) -> str:
-    if has_contact_details(text):
-        raise PydanticCustomError(
-            ContactDetailsError.code, "Text contains an email address or phone number"
-        )
-    return text
+# The default of a field that keeps its stored value when a request omits it.
+OMITTED: Any = None
 
 
 def validate_no_credentials(url: AnyUrl) -> AnyUrl:
@@ -40,9 +36,6 @@ def validate_no_credentials(url: AnyUrl) -> AnyUrl:
         raise PydanticCustomError("url_credentials", "URL contains a user name or password")
     return url
 
-
-# Marks text that a recruiter reads before the family accepts a request.
-PUBLIC = AfterValidator(validate_public_text)
 
 Label = Annotated[str, StringConstraints(min_length=1, max_length=40), PUBLIC]
 Title = Annotated[str, StringConstraints(min_length=1, max_length=120), PUBLIC]
@@ -56,6 +49,7 @@ FilmUrl = Annotated[
     AnyUrl,
     UrlConstraints(allowed_schemes=["https"], host_required=True, max_length=500),
     AfterValidator(validate_no_credentials),
+    AfterValidator(validate_public_url),
 ]
 
 
@@ -66,9 +60,9 @@ def validate_event_year(starts_at: AwareDatetime) -> AwareDatetime:
 
 
 class ItemInput(RequestModel):
-    """An item of a list section. The client generates id and keeps it across saves."""
+    """An item of a list section. A client that sends id keeps it across saves."""
 
-    id: UUID
+    id: ClientId
 
 
 Item = TypeVar("Item", bound=ItemInput)
@@ -88,7 +82,7 @@ class StatLineInput(ItemInput):
     season: Label
     label: Label
     value: Label
-    featured: bool
+    featured: bool = False
 
 
 class CreditInput(ItemInput):
@@ -105,7 +99,7 @@ class AwardInput(ItemInput):
 class ScheduleEventInput(ItemInput):
     title: Title
     starts_at: Annotated[AwareDatetime, AfterValidator(validate_event_year)]
-    location: Annotated[str, StringConstraints(max_length=160)]
+    location: Annotated[str, StringConstraints(max_length=160), PUBLIC]
 
 
 class FilmLinkInput(ItemInput):
@@ -124,21 +118,27 @@ class SectionUpdate(RequestModel):
 
 
 class BasicsUpdate(SectionUpdate):
-    display_name: Annotated[PersonName, PUBLIC]
-    track: Track
-    discipline: DisciplineCode
-    position_or_focus: Annotated[list[Label], Field(max_length=LIMITS.position_count)]
-    team_category: TeamCategory | None
-    grad_year: int | None
-    school_name: Annotated[str, StringConstraints(max_length=120), PUBLIC]
-    city: Annotated[str, StringConstraints(max_length=80), PUBLIC]
-    state: StateCode | None
+    """An omitted field keeps its value."""
+
+    display_name: Annotated[PersonName, PUBLIC] = OMITTED
+    track: Track = OMITTED
+    discipline: DisciplineCode = OMITTED
+    position_or_focus: Annotated[list[Label], Field(max_length=LIMITS.position_count)] = OMITTED
+    team_category: TeamCategory | None = OMITTED
+    grad_year: int | None = OMITTED
+    school_name: Annotated[str, StringConstraints(max_length=120), PUBLIC] = OMITTED
+    city: Annotated[str, StringConstraints(max_length=80), PUBLIC] = OMITTED
+    state: StateCode | None = OMITTED
 
 
 class AcademicsUpdate(SectionUpdate):
-    gpa: Gpa | None
-    gpa_scale: Literal[4, 5] = 4
-    test_scores: Annotated[list[ExamScoreInput], Field(max_length=LIMITS.test_score_count)]
+    """An omitted field keeps its value."""
+
+    gpa: Gpa | None = OMITTED
+    gpa_scale: Literal[4, 5] = OMITTED
+    test_scores: Annotated[list[ExamScoreInput], Field(max_length=LIMITS.test_score_count)] = (
+        OMITTED
+    )
 
 
 class StatsUpdate(SectionUpdate):

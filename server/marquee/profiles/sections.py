@@ -95,36 +95,36 @@ def replace_rows(
     )
 
 
-def apply_basics(session: Session, profile: StudentProfile, update: BasicsUpdate) -> None:
-    validate_discipline_track(update.discipline, update.track)
-    # An unchanged year is not validated, so that a graduate can still save.
-    if update.grad_year != profile.grad_year:
-        validate_grad_year(update.grad_year, profile.birth_date)
-    discipline = get_discipline(update.discipline)
-    positions = [resolve_position(discipline, text) for text in update.position_or_focus]
+def assign_sent_fields(profile: StudentProfile, update: SectionUpdate) -> None:
+    """Each field of `update` names a column. A later validation error rolls the change back."""
+    changes = update.model_dump(exclude={"version"}, exclude_unset=True, by_alias=False)
+    for name, value in changes.items():
+        setattr(profile, name, value)
 
-    profile.display_name = update.display_name
-    profile.track = update.track
-    profile.discipline = update.discipline
+
+def apply_basics(session: Session, profile: StudentProfile, update: BasicsUpdate) -> None:
+    previous_grad_year = profile.grad_year
+    assign_sent_fields(profile, update)
+    validate_discipline_track(profile.discipline, profile.track)
+    # An unchanged year is not validated, so that a graduate can still save.
+    if profile.grad_year != previous_grad_year:
+        validate_grad_year(profile.grad_year, profile.birth_date)
+    discipline = get_discipline(profile.discipline)
+    positions = [resolve_position(discipline, text) for text in profile.position_or_focus]
     profile.position_or_focus = list(dict.fromkeys(positions))
-    profile.team_category = update.team_category if update.track == Track.ATHLETE else None
-    profile.grad_year = update.grad_year
-    profile.school_name = update.school_name
-    profile.city = update.city
-    profile.state = update.state
+    if profile.track != Track.ATHLETE:
+        profile.team_category = None
     if profile.user_id is not None:
-        session.get_one(User, profile.user_id).display_name = update.display_name
+        session.get_one(User, profile.user_id).display_name = profile.display_name
     sync_tasks(session, profile)
 
 
 def apply_academics(_: Session, profile: StudentProfile, update: AcademicsUpdate) -> None:
-    if update.gpa is not None and update.gpa > update.gpa_scale:
+    assign_sent_fields(profile, update)
+    if profile.gpa is not None and profile.gpa > profile.gpa_scale:
         raise GpaAboveScaleError(
-            f"gpa {update.gpa} exceeds gpaScale {update.gpa_scale}", field="gpa"
+            f"gpa {profile.gpa} exceeds gpaScale {profile.gpa_scale}", field="gpa"
         )
-    profile.gpa = update.gpa
-    profile.gpa_scale = update.gpa_scale
-    profile.test_scores = [score.model_dump() for score in update.test_scores]
 
 
 def apply_stats(session: Session, profile: StudentProfile, update: StatsUpdate) -> None:

@@ -1,14 +1,14 @@
 from datetime import datetime
 from typing import Annotated
-from uuid import UUID, uuid4
+from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import StringConstraints
 
-from marquee.core.schemas import ApiModel, RequestModel
+from marquee.core.schemas import ApiModel, ClientId, RequestModel
 
 
 class NewComment(RequestModel):
-    id: UUID = Field(default_factory=uuid4)
+    id: ClientId
     body: Annotated[str, StringConstraints(min_length=1, max_length=2000)]
 
 

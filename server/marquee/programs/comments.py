@@ -12,6 +12,7 @@ from marquee.access.caller import Caller
 from marquee.access.profiles import list_family_users, load_family_profile, load_viewable_profile
 from marquee.access.rate_limits import RateLimit, consume_rate_limit
 from marquee.access.roles import require_verified
+from marquee.auth.users import lock_account
 from marquee.core.errors import ConflictError, RateLimitError
 from marquee.core.events import EventKind, publish_event
 from marquee.core.pagination import Page, fetch_page
@@ -56,6 +57,7 @@ def create_comment(
     session: Session, caller: Caller, profile_id: UUID, comment: NewComment
 ) -> CommentResponse:
     organization_id = require_verified(caller, Role.LEADER)
+    lock_account(session, caller.id)
     load_viewable_profile(session, caller, profile_id)
     inserted_id = session.scalar(
         insert(Comment)

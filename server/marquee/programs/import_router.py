@@ -1,8 +1,6 @@
 from typing import Any
 
 from fastapi import APIRouter, Request
-from fastapi.exceptions import RequestValidationError
-from pydantic import ValidationError
 from starlette.concurrency import run_in_threadpool
 from starlette.datastructures import UploadFile
 
@@ -12,6 +10,7 @@ from marquee.catalog.limits import LIMITS
 from marquee.core.body_limit import MEGABYTE, BodyLimit, set_body_limit
 from marquee.core.database import run_in_transaction
 from marquee.core.errors import InvalidInputError
+from marquee.core.schemas import parse_form_fields
 from marquee.models.users import Role
 from marquee.programs.errors import RosterFileTooLargeError
 from marquee.programs.import_schemas import ImportOptions, ImportResult
@@ -39,12 +38,8 @@ async def read_import_form(request: Request) -> tuple[bytes, ImportOptions]:
             raise InvalidInputError("The multipart field `file` is required", field="file")
         content = await file.read()
     BodyLimit(LIMITS.roster_file_bytes, RosterFileTooLargeError).check_size(len(content))
-    try:
-        # Ignoring a dryRun that arrived in the query string would send real invitations.
-        return content, ImportOptions.model_validate({**request.query_params, **form})
-    except ValidationError as error:
-        problems = [{**problem, "loc": ("body", *problem["loc"])} for problem in error.errors()]
-        raise RequestValidationError(problems) from error
+    # Ignoring a dryRun that arrived in the query string would send real invitations.
+    return content, parse_form_fields(ImportOptions, {**request.query_params, **form})
 
 
 @router.post("/roster/import", openapi_extra={"requestBody": build_request_body_schema()})

@@ -11,7 +11,7 @@ from marquee.access.caller import Caller
 from marquee.access.rate_limits import RateLimit, consume_rate_limit
 from marquee.access.roles import require_role
 from marquee.auth.schemas import StaffDetails
-from marquee.auth.users import add_pending_membership
+from marquee.auth.users import add_pending_membership, lock_account
 from marquee.core.clock import get_now
 from marquee.core.errors import NotFoundError, RateLimitError
 from marquee.models.organizations import Membership, MembershipStatus, Organization
@@ -112,6 +112,7 @@ def list_received_invitations(session: Session, caller: Caller) -> list[Received
 def accept_invitation(session: Session, caller: Caller, invitation_id: UUID) -> None:
     """Moves the caller's membership to the inviting program, where it waits for verification."""
     require_role(caller, Role.LEADER)
+    user = lock_account(session, caller.id)
     organization_id = delete_invitation(
         session, invitation_id, LeaderInvitation.email == caller.email
     )
@@ -121,7 +122,7 @@ def accept_invitation(session: Session, caller: Caller, invitation_id: UUID) -> 
     details = StaffDetails.model_validate(membership)
     session.delete(membership)
     session.flush()
-    add_pending_membership(session, session.get_one(User, caller.id), organization_id, details)
+    add_pending_membership(session, user, organization_id, details)
 
 
 def has_students(session: Session, organization_id: UUID) -> bool:

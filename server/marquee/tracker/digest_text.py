@@ -2,15 +2,12 @@
 
 from collections.abc import Sequence
 
+from marquee.core.names import extract_first_name
 from marquee.notifications.emails import EmailContent, build_app_action
 from marquee.tracker.due_tasks import OpenTask
 from marquee.tracker.schemas import DigestResponse
 
 MAX_EMAILED_TASK_COUNT = 8
-
-
-def get_first_name(task: OpenTask) -> str:
-    return task.student_name.split()[0]
 
 
 def format_task_count(task_count: int) -> str:
@@ -25,7 +22,7 @@ def join_names(names: Sequence[str]) -> str:
 def build_title(tasks: Sequence[OpenTask]) -> str:
     due_tasks = [task for task in tasks if task.is_due]
     names_by_profile = {
-        task.profile_id: "you" if task.is_recipients_own else get_first_name(task)
+        task.profile_id: "you" if task.is_recipients_own else extract_first_name(task.student_name)
         for task in due_tasks
     }
     names = join_names(list(names_by_profile.values()))
@@ -41,7 +38,7 @@ def build_notification(tasks: Sequence[OpenTask]) -> DigestResponse:
 
 def format_task_line(task: OpenTask) -> str:
     line = f"{task.title} (due {task.due_date:%b} {task.due_date.day})"
-    return line if task.is_recipients_own else f"{get_first_name(task)}: {line}"
+    return line if task.is_recipients_own else f"{extract_first_name(task.student_name)}: {line}"
 
 
 def build_email(tasks: Sequence[OpenTask]) -> EmailContent:

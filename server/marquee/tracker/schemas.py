@@ -2,13 +2,13 @@
 
 from datetime import UTC, date, datetime
 from typing import Annotated, Self
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from pydantic import AwareDatetime, Field, StringConstraints, model_validator
 
 from marquee.catalog.task_templates import RelatedSection
 from marquee.core.pagination import Page
-from marquee.core.schemas import ApiModel, RequestModel
+from marquee.core.schemas import ApiModel, ClientId, RequestModel
 from marquee.models.tracker import Stage, TaskStatus
 
 TaskTitle = Annotated[str, StringConstraints(min_length=1, max_length=120)]
@@ -49,7 +49,7 @@ class TaskList(Page[TaskResponse]):
 
 
 class NewTask(RequestModel):
-    id: UUID = Field(default_factory=uuid4)
+    id: ClientId
     profile_id: UUID | None = None
     title: TaskTitle
     stage: Stage = Stage.PREPARE

@@ -11,6 +11,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from marquee.access.profiles import lock_profile
 from marquee.catalog.task_templates import list_task_templates
 from marquee.core.clock import get_today
 from marquee.models.profiles import ProfileStatus, StudentProfile
@@ -26,14 +27,8 @@ SYNC_BATCH_SIZE = 200
 
 def sync_tasks(session: Session, profile: StudentProfile) -> None:
     """Seed or reseed the template tasks of `profile`. Idempotent."""
-    session.flush()
     # The daily job and every task update take the same lock.
-    session.execute(
-        select(StudentProfile.id)
-        .where(StudentProfile.id == profile.id)
-        .with_for_update(key_share=True)
-    )
-    sync_locked_profiles(session, [profile])
+    sync_locked_profiles(session, [lock_profile(session, profile.id)])
 
 
 def sync_stale_profiles(session: Session, after_id: UUID | None) -> UUID | None:

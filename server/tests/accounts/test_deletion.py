@@ -2,12 +2,14 @@ from datetime import timedelta
 
 import pytest
 from sqlalchemy import select
+from typer.testing import CliRunner
 
 from marquee.accounts.jobs import erase_deleted_data
+from marquee.cli import create_cli
 from marquee.core.clock import get_now
 from marquee.models.messaging import RequestStatus
 from marquee.models.profiles import ProfileStatus, StudentProfile, Visibility
-from marquee.models.users import User
+from marquee.models.users import User, UserStatus
 
 
 def list_profile_ids(session):
@@ -127,3 +129,33 @@ def test_account_without_a_role_is_purged_after_14_days(factory, session, clock)
     erase_deleted_data()
 
     assert session.scalars(select(User.id)).all() == []
+
+
+def test_deleted_accounts_name_is_erased_before_the_sweep(client, factory, session):
+    parent = factory.create_parent()
+
+    client.delete("/me", headers=parent.headers)
+
+    session.refresh(parent.user)
+    assert parent.user.display_name == ""
+
+
+def test_suspended_profile_without_an_account_goes_with_its_only_parent(client, factory, session):
+    profile = factory.create_profile(age=11, status=ProfileStatus.SUSPENDED)
+
+    client.delete("/me", headers=factory.create_parent(profile).headers)
+
+    session.refresh(profile)
+    assert profile.status == ProfileStatus.DELETED
+
+
+def test_operator_deletes_a_suspended_account(factory, session):
+    student = factory.create_student(status=ProfileStatus.SUSPENDED)
+    factory.update_row(student.user, status=UserStatus.SUSPENDED)
+
+    CliRunner().invoke(create_cli(), ["delete-account", student.user.email], input="y\n")
+
+    session.refresh(student.user)
+    session.refresh(student.profile)
+    assert student.user.status == UserStatus.DELETED
+    assert student.profile.status == ProfileStatus.DELETED

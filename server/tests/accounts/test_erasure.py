@@ -3,7 +3,7 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import text
+from sqlalchemy import select, text
 
 from dev.demo.accounts import get_demo_profile
 from marquee.accounts.jobs import erase_deleted_data
@@ -79,23 +79,79 @@ def test_sweep_leaves_nothing_of_an_adult(client, session, sign_in_as, run_sweep
     assert find_tables_containing(session, personal_values) == set()
 
 
-def test_sweep_covers_a_pending_roster_invitation(client, factory, session, run_sweep):
+@pytest.fixture
+def add_invitation(factory):
+    def add_roster_invitation(**columns):
+        defaults = {
+            "organization_id": factory.create_leader().organization.id,
+            "name": "Maya Torres",
+            "recipient": Recipient.PARENT,
+            "discipline": "soccer",
+            "duplicate_key": "key",
+            "imported_key": "key",
+        }
+        return factory.add_row(RosterInvitation(**defaults | columns))
+
+    return add_roster_invitation
+
+
+def test_sweep_covers_a_pending_roster_invitation(
+    client, factory, session, add_invitation, run_sweep
+):
     student = factory.create_student()
-    invitation = RosterInvitation(
-        organization_id=factory.create_leader().organization.id,
-        name="Maya Torres",
-        email=student.user.email,
-        recipient=Recipient.STUDENT,
-        discipline="soccer",
-        duplicate_key="key",
-        imported_key="key",
-    )
-    factory.add_row(invitation)
+    add_invitation(email=student.user.email, recipient=Recipient.STUDENT)
 
     client.delete("/me", headers=student.headers)
     run_sweep()
 
     assert find_tables_containing(session, [student.user.email, "Maya Torres"]) == set()
+
+
+def test_deleted_childs_invitation_goes_and_a_siblings_stays(
+    client, factory, session, add_invitation
+):
+    profile = factory.create_profile(age=11)
+    parent = factory.create_parent(profile)
+    add_invitation(name="MAYA TORRES", parent_email=parent.user.email)
+    add_invitation(name="Leo Torres", parent_email=parent.user.email)
+
+    client.delete(f"/profiles/{profile.id}", headers=parent.headers)
+
+    assert session.scalars(select(RosterInvitation.name)).all() == ["Leo Torres"]
+
+
+def test_sweep_covers_a_parents_earlier_email(
+    client, factory, session, add_invitation, read_emails, run_sweep
+):
+    student = factory.create_student()
+    parent = factory.create_parent(student.profile, email="old@example.com")
+    add_invitation(parent_email="old@example.com", profile_id=student.profile.id)
+    new_address = {"email": "new@example.com"}
+    client.post("/me/email/start", json=new_address, headers=parent.headers)
+    code = read_emails("new@example.com")[0].subject.split()[0]
+    client.post("/me/email/verify", json=new_address | {"code": code}, headers=parent.headers)
+
+    client.delete("/me", headers=parent.headers)
+    run_sweep()
+
+    assert find_tables_containing(session, ["old@example.com"]) == set()
+
+
+def test_sweep_removes_an_organization_that_nobody_uses(client, factory, session, run_sweep):
+    client.delete("/me", headers=factory.create_recruiter().headers)
+    run_sweep()
+
+    assert find_tables_containing(session, ["Lakeview College"]) == set()
+
+
+def test_sweep_keeps_a_program_that_has_students(client, factory, run_sweep):
+    student = factory.create_student()
+
+    client.delete("/me", headers=factory.create_leader(student.profile).headers)
+    run_sweep()
+
+    programs = client.get(f"/profiles/{student.profile.id}/programs", headers=student.headers)
+    assert len(programs.json()["items"]) == 1
 
 
 def test_sweep_removes_an_export_that_was_still_queued(

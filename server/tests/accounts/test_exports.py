@@ -7,9 +7,28 @@ from zipfile import ZipFile
 import pytest
 from sqlalchemy import delete
 
+from marquee.accounts.export_content import ACCOUNT_TABLES, PROFILE_TABLES
 from marquee.accounts.jobs import retry_pending_exports
+from marquee.models.base import Base
 from marquee.models.discovery import SavedProfile
 from marquee.models.families import ParentLink
+from marquee.models.outreach import Application
+from marquee.models.profiles import Visibility
+
+# Bookkeeping, evidence for admins, and invitations, which hold other people's email addresses.
+EXEMPT_TABLES = {
+    "admin_actions",
+    "auth_sessions",
+    "data_exports",
+    "digests",
+    "family_invitations",
+    "push_devices",
+    "read_markers",
+    "retained_texts",
+    "roster_invitations",
+    "task_sync_states",
+    "unread_notices",
+}
 
 
 @pytest.fixture
@@ -114,3 +133,36 @@ def test_export_whose_job_was_lost_is_retried(
     run_jobs()
 
     assert client.get("/exports", headers=student.headers).json()["items"][0]["status"] == "ready"
+
+
+def test_export_omits_the_email_of_an_applications_contact(factory, download_archive):
+    student = factory.create_student()
+    application = Application(
+        profile_id=student.profile.id, school_name="Lakeview", contact_email="coach@example.edu"
+    )
+    factory.add_row(application)
+
+    assert "coach@example.edu" not in read_documents(download_archive(student))
+
+
+def test_recruiters_export_does_not_reveal_a_block(client, factory, download_archive):
+    student = factory.create_student(visibility=Visibility.RECRUITERS)
+    recruiter = factory.create_recruiter()
+    factory.create_request(recruiter, student.profile)
+    documents_before_block = read_documents(download_archive(recruiter))
+
+    path = f"/profiles/{student.profile.id}/blocks/{recruiter.user.id}"
+    client.put(path, headers=student.headers).raise_for_status()
+
+    assert read_documents(download_archive(recruiter)) == documents_before_block
+
+
+def test_every_table_of_a_user_or_profile_is_exported_or_exempt():
+    owned_tables = {
+        table.name
+        for table in Base.metadata.sorted_tables
+        if any(key.column.table.name in {"users", "student_profiles"} for key in table.foreign_keys)
+    }
+    exported_tables = {model.__tablename__ for _, model, *_ in ACCOUNT_TABLES + PROFILE_TABLES}
+
+    assert owned_tables - exported_tables == EXEMPT_TABLES

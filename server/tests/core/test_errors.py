@@ -1,8 +1,16 @@
+import errno
+from functools import partial
+from tempfile import SpooledTemporaryFile
+from uuid import uuid4
+
 import pytest
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
 from marquee.core.body_limit import MEGABYTE
+from marquee.core.pagination import encode_cursor
+from marquee.models.tracker import Stage, Task
+from tests.concurrency import run_during_transaction
 
 
 def test_invalid_field_is_named_in_the_error(client):
@@ -53,3 +61,41 @@ def test_failed_commit_is_a_retryable_503(client, monkeypatch):
     response = client.post("/auth/start", json={"email": "maya@example.com"})
 
     assert (response.status_code, response.headers["Retry-After"]) == (503, "2")
+
+
+def test_cursor_beyond_the_columns_range_is_422(client, factory):
+    student = factory.create_student()
+    thread = factory.create_request(factory.create_recruiter(), student.profile)
+    query = {"cursor": encode_cursor([2**63])}
+
+    response = client.get(f"/requests/{thread.id}/messages", params=query, headers=student.headers)
+
+    assert response.status_code == 422
+
+
+def test_losing_a_race_for_a_unique_value_is_409(client, factory):
+    task_id = uuid4()
+    other_task = Task(
+        id=task_id, profile_id=factory.create_profile().id, stage=Stage.APPLY, title="Essay"
+    )
+    body = {"id": str(task_id), "title": "Essay"}
+
+    response = run_during_transaction(
+        partial(client.post, "/tasks", json=body, headers=factory.create_student().headers),
+        before=lambda session: session.add(other_task),
+    )
+
+    assert response.status_code == 409
+
+
+def test_full_disk_is_a_retryable_503(client, factory, monkeypatch):
+    def fail_write(*_):
+        raise OSError(errno.ENOSPC, "No space left on device")
+
+    monkeypatch.setattr(SpooledTemporaryFile, "write", fail_write)
+
+    response = client.post(
+        "/roster/import", files={"file": b"name,email"}, headers=factory.create_leader().headers
+    )
+
+    assert (response.status_code, response.json()["code"]) == (503, "storage_unavailable")

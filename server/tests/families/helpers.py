@@ -1,11 +1,9 @@
 import re
-from typing import get_args
 from uuid import uuid4
 
-from marquee.families.schemas import GuardianStatement
+from marquee.families.schemas import GUARDIAN_STATEMENT
 
 PARENT_EMAIL = "ana@example.com"
-GUARDIAN_STATEMENT = get_args(GuardianStatement)[0]
 
 
 def invite_parent(client, actor, profile, email=PARENT_EMAIL, **fields):

@@ -128,3 +128,19 @@ def test_deleting_the_photo_clears_it(client, student, upload_and_process, put_p
     client.delete(f"/media/{media_id}", headers=student.headers)
 
     assert get_library()["photoMediaId"] is None
+
+
+def test_upload_refuses_contact_details_in_the_title(student, upload):
+    response = upload(student, title="Text 512-555-0142")
+
+    assert response.json()["fields"] == {"title": "contains_contact_details"}
+
+
+def test_rename_refuses_contact_details(student, upload, patch_item):
+    response = patch_item(upload(student).json()["id"], title="maya@example.com")
+
+    assert response.json()["fields"] == {"title": "contains_contact_details"}
+
+
+def test_title_may_hold_a_file_number(student, upload):
+    assert upload(student, title="Clip 1000012345").status_code == 201

@@ -8,6 +8,7 @@ from marquee.access.age import get_latest_birth_date
 from marquee.models.families import ParentLink
 from marquee.models.messaging import RequestStatus
 from marquee.models.moderation import AdminAction
+from marquee.models.outreach import Application
 from marquee.models.profiles import Visibility
 from marquee.moderation.jobs import purge_expired_evidence
 
@@ -204,3 +205,30 @@ def test_correction_to_under_13_leaves_a_parent_who_can_decide(
     client.put(f"{profile_report_path}/birth-date", json=correction, headers=admin.headers)
 
     assert client.get("/me", headers=parent.headers).json()["students"][0]["canDecide"]
+
+
+def test_message_to_a_minor_stays_reportable_after_their_18th_birthday(
+    client, student, recruiter, message, clock
+):
+    clock.shift(timedelta(days=2 * 365))
+    client.delete("/me", headers=recruiter.headers)
+
+    response, _ = file_report(client, student, "message", message["id"])
+
+    assert response.status_code == 204
+
+
+def test_removing_a_wrong_parent_revokes_the_share_links_that_they_saw(
+    client, factory, session, admin, student
+):
+    factory.create_parent(student.profile)
+    wrong_link_id = session.scalar(select(ParentLink.id))
+    factory.create_parent(student.profile)
+    application = factory.add_row(Application(profile_id=student.profile.id, school_name="Rice"))
+    link_path = f"/profiles/{student.profile.id}/applications/{application.id}/share-link"
+    [shared] = client.put(link_path, headers=student.headers).json()["applications"]
+    _, report_path = file_report(client, student, "parent_link", wrong_link_id)
+
+    resolve_report(client, admin, report_path, "content_removed")
+
+    assert client.get(shared["shareLink"]["url"]).status_code == 404

@@ -7,6 +7,7 @@ from marquee.access.age import get_latest_birth_date
 from marquee.core.clock import get_now
 from marquee.models.families import ParentLink
 from marquee.models.profiles import ScheduleEvent, Visibility
+from marquee.models.users import UserStatus
 
 
 def create_link(client, actor, application_path):
@@ -90,6 +91,40 @@ def test_minors_link_does_not_return_with_a_later_parent(
     factory.create_parent(student.profile)
 
     assert client.get(share_url).status_code == 404
+
+
+def test_link_that_ended_with_the_last_parent_does_not_return_at_18(
+    client, factory, student, parent, share_url
+):
+    client.delete("/me", headers=parent.headers)
+
+    factory.update_row(student.profile, birth_date=get_latest_birth_date(18))
+
+    assert client.get(share_url).status_code == 404
+
+
+def test_link_survives_the_departure_of_one_informed_parent(
+    client, factory, student, parent, share_url
+):
+    factory.create_parent(student.profile)
+
+    client.delete("/me", headers=parent.headers)
+
+    assert client.get(share_url).status_code == 200
+
+
+def test_minors_link_stops_while_the_parent_is_suspended(client, factory, parent, share_url):
+    factory.update_row(parent.user, status=UserStatus.SUSPENDED)
+
+    assert client.get(share_url).status_code == 404
+
+
+def test_minor_with_a_suspended_parent_cannot_share(
+    client, factory, student, parent, application_path
+):
+    factory.update_row(parent.user, status=UserStatus.SUSPENDED)
+
+    assert create_link(client, student, application_path).status_code == 403
 
 
 def test_minor_without_a_parent_cannot_share(client, student, application_path):

@@ -40,6 +40,51 @@ class TestVersions:
         assert statuses == [200, 409, 409, 409]
 
 
+class TestPartialUpdates:
+    @pytest.fixture
+    def patch_section(self, client, student):
+        def send_fields(name, **fields):
+            url = f"/profiles/{student.profile.id}/sections/{name}"
+            return client.patch(url, json={"version": 0, **fields}, headers=student.headers)
+
+        return send_fields
+
+    @pytest.mark.parametrize(
+        ("name", "changes"),
+        [("basics", {"gradYear": 2030}), ("basics", {"state": None}), ("academics", {"gpa": 4.5})],
+    )
+    def test_omitted_fields_keep_their_values(
+        self, client, factory, student, patch_section, name, changes
+    ):
+        scores = [{"name": "SAT", "score": 1280}]
+        factory.update_row(
+            student.profile, city="Austin", state="TX", gpa_scale=5, test_scores=scores
+        )
+        expected = get_section(client, student, name) | changes | {"version": 1}
+
+        patch_section(name, **changes)
+
+        assert get_section(client, student, name) == expected
+
+    def test_new_scale_is_checked_against_the_stored_gpa(self, factory, student, patch_section):
+        factory.update_row(student.profile, gpa=4.5, gpa_scale=5)
+
+        assert patch_section("academics", gpaScale=4).json()["code"] == "gpa_above_scale"
+
+    def test_new_track_is_checked_against_the_stored_discipline(self, patch_section):
+        response = patch_section("basics", track="creative")
+
+        assert response.json()["code"] == "discipline_track_mismatch"
+
+    def test_null_for_a_required_value_is_refused(self, patch_section):
+        assert list(patch_section("basics", displayName=None).json()["fields"]) == ["displayName"]
+
+    def test_item_needs_no_id_or_featured_flag(self, patch_section):
+        items = [{"season": "Fall 2026", "label": "Goals", "value": "12"}] * 2
+
+        assert patch_section("stats", items=items).status_code == 200
+
+
 class TestBasics:
     @pytest.mark.parametrize("grad_year", [2027, 2033])
     def test_grad_year_at_a_bound_is_saved(self, client, student, grad_year):
@@ -147,6 +192,21 @@ class TestPublicText:
 
         assert response.json()["fields"] == {"items.0.title": "contains_contact_details"}
 
+    def test_event_location_refuses_contact_details(self, client, student):
+        event = build_event(location="Field 4, call 512-555-0142")
+
+        response = save_section(client, student, "schedule", items=[event])
+
+        assert response.json()["fields"] == {"items.0.location": "contains_contact_details"}
+
+    @pytest.mark.parametrize("path", ["?to=maya%40example.com", "call/512-555-0142"])
+    def test_film_link_refuses_contact_details(self, client, student, path):
+        link = build_item(title="Film", url=f"https://example.com/{path}")
+
+        response = save_section(client, student, "media", items=[link])
+
+        assert response.json()["fields"] == {"items.0.url": "contains_contact_details"}
+
 
 class TestLists:
     @pytest.mark.parametrize(
@@ -207,6 +267,7 @@ class TestFilmLinks:
         ("url", "expected_host"),
         [
             ("https://www.hudl.com/video/3/1234567890", "hudl.com"),
+            ("https://youtube.com/@maya.torres", "youtube.com"),
             ("https://y\u043eutube.com/watch", "xn--yutube-wqf.com"),
         ],
     )
