@@ -44,7 +44,7 @@ class RosterRowInput(RequestModel):
 
 
 class EditedRow(RosterRowInput):
-    row_number: int
+    index: int
 
 
 class ImportOptions(RequestModel):
@@ -56,7 +56,7 @@ class ImportOptions(RequestModel):
     date_order: Annotated[DateOrder | None, WithJsonSchema({"enum": list(DateOrder)})] = None
     edited_rows: Annotated[
         Json[Annotated[list[EditedRow], Field(max_length=LIMITS.roster_row_count)]],
-        WithJsonSchema({"type": "string", "description": "JSON: RosterRowInput with rowNumber[]"}),
+        WithJsonSchema({"type": "string", "description": "JSON: RosterRowInput with index[]"}),
     ] = Field(default_factory=list)
 
 
@@ -73,6 +73,8 @@ class ImportRowError(ApiModel):
 
 
 class ImportRow(ApiModel):
+    # Identifies the row in an edit. A row number does not: siblings can share one.
+    index: int
     row_number: int
     name: str
     email: str | None

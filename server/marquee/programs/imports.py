@@ -33,13 +33,19 @@ def parse_roster(content: bytes, options: ImportOptions) -> ParsedRoster:
         team=options.default_team,
     )
     roster_file = read_roster_file(content, defaults, max_row_count=LIMITS.roster_row_count)
-    edited_records = {
-        row.row_number: row.build_record(row.row_number) for row in options.edited_rows
-    }
-    records = [edited_records.get(record.row_number, record) for record in roster_file.records]
+    edits = {row.index: row for row in options.edited_rows}
+    records = [
+        edits[index].build_record(record.row_number) if index in edits else record
+        for index, record in enumerate(roster_file.records)
+    ]
     date_order = options.date_order or roster_file.date_order
     rows = validate_records(records, ValidationContext(date_order, options.default_track))
     return ParsedRoster(roster_file, date_order, rows)
+
+
+def build_import_row(index: int, row: RosterRow) -> ImportRow:
+    fields = {name: getattr(row, name) for name in ImportRow.model_fields if name != "index"}
+    return ImportRow(index=index, **fields)
 
 
 def import_parsed_roster(
@@ -60,6 +66,6 @@ def import_parsed_roster(
         ignored_column_count=roster.file.ignored_column_count,
         date_order=roster.date_order,
         is_date_order_ambiguous=roster.file.is_date_order_ambiguous,
-        rows=[ImportRow.model_validate(row) for row in roster.rows],
+        rows=[build_import_row(index, row) for index, row in enumerate(roster.rows)],
         invited_count=len(new_rows),
     )

@@ -99,7 +99,7 @@ def test_response_is_the_same_when_the_email_has_an_account(import_rows, factory
 
 def test_edited_row_replaces_the_row_in_the_file(import_rows, read_emails):
     edited_row = {
-        "rowNumber": 2,
+        "index": 0,
         "name": "Sam Ortiz",
         "email": "sam@example.com",
         "gradYear": 2028,

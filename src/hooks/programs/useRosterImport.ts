@@ -21,7 +21,7 @@ import { useAdapters } from '@/contexts/AdaptersContext';
 import { useRefreshPrograms } from './useRefreshPrograms';
 
 export type ImportOptions = Omit<ImportRosterData['body'], 'file' | 'dryRun' | 'editedRows'>;
-type EditsByRowNumber = Record<number, RosterRowInput>;
+type EditsByIndex = Record<number, RosterRowInput>;
 
 const UPLOAD_TIMEOUT_MS = 120_000;
 const PREVIEW_CACHE_TIME_MS = 10_000;
@@ -33,12 +33,12 @@ export function useRosterImport(file: PickedFile) {
   const refreshPrograms = useRefreshPrograms();
   const importId = useId();
   const [options, setOptions] = useState<ImportOptions>({});
-  const [edits, setEdits] = useState<EditsByRowNumber>({});
+  const [edits, setEdits] = useState<EditsByIndex>({});
 
-  async function uploadRoster(rowEdits: EditsByRowNumber, dryRun: boolean): Promise<ImportResult> {
-    const editedRows = Object.entries(rowEdits).map(([rowNumber, details]) => ({
+  async function uploadRoster(rowEdits: EditsByIndex, dryRun: boolean): Promise<ImportResult> {
+    const editedRows = Object.entries(rowEdits).map(([index, details]) => ({
       ...details,
-      rowNumber: Number(rowNumber),
+      index: Number(index),
     }));
     const { data } = await importRoster({
       ...filePicker.uploadOptions,
@@ -53,7 +53,7 @@ export function useRosterImport(file: PickedFile) {
     return zImportResult.parse(data);
   }
 
-  function getPreviewOptions(rowEdits: EditsByRowNumber) {
+  function getPreviewOptions(rowEdits: EditsByIndex) {
     return queryOptions({
       queryKey: ['rosterPreview', importId, options, rowEdits],
       queryFn: () => uploadRoster(rowEdits, true),
@@ -74,23 +74,20 @@ export function useRosterImport(file: PickedFile) {
   });
 
   /** Returns the row as the server validated it. An edit that still has errors is not kept. */
-  async function editRow(
-    rowNumber: number,
-    details: RosterRowInput,
-  ): Promise<ImportRow | undefined> {
-    const nextEdits = { ...edits, [rowNumber]: details };
+  async function editRow(index: number, details: RosterRowInput): Promise<ImportRow> {
+    const nextEdits = { ...edits, [index]: details };
     // Offline, the default network mode would leave the form waiting instead of failing.
     const { rows } = await queryClient.fetchQuery({
       ...getPreviewOptions(nextEdits),
       networkMode: 'always',
     });
-    const editedRow = rows.find((row) => row.rowNumber === rowNumber);
-    if (editedRow?.errors.length === 0) setEdits(nextEdits);
+    const editedRow = rows[index];
+    if (editedRow.errors.length === 0) setEdits(nextEdits);
     return editedRow;
   }
 
   const hasUnsentEdits = (preview.data?.rows ?? []).some(
-    (row) => row.rowNumber in edits && row.errors.length === 0,
+    (row) => row.index in edits && row.errors.length === 0,
   );
 
   return { preview, options, setOptions, editRow, hasUnsentEdits, send };

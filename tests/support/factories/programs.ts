@@ -68,6 +68,7 @@ export function buildRosterSummary(fields: Partial<RosterSummary> = {}): RosterS
 
 export function buildImportRow(fields: Partial<ImportRow> = {}): ImportRow {
   return {
+    index: 0,
     rowNumber: 2,
     name: 'Lee Carter',
     email: 'lee@example.com',

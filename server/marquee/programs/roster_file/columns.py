@@ -4,6 +4,7 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import StrEnum
+from functools import cached_property
 
 
 class ColumnKind(StrEnum):
@@ -25,6 +26,12 @@ class Column:
     index: int
     header: str
     kind: ColumnKind
+
+    @cached_property
+    def student_number(self) -> int | None:
+        """2 for "athlete_2_dob": a registration export puts siblings on one row."""
+        match = _STUDENT_NUMBER_PATTERN.search(self.header.lower())
+        return int(match[1]) if match else None
 
 
 # Patterns match a header reduced to lower-case letters, so that case, spacing, punctuation and
@@ -74,10 +81,13 @@ _PATTERNS = [
     for alias_index, alias in enumerate(aliases)
 ]
 _STUDENT_PATTERN = re.compile(_STUDENT)
+_STUDENT_NUMBER_PATTERN = re.compile(rf"{_STUDENT}[ _#]*([1-9])(?!\d)")
 _MAX_HEADER_LENGTH = 60
 
 # Exports list several guardians, and a row may fill in only the second.
 _MAX_COLUMN_COUNTS = {ColumnKind.PARENT_EMAIL: 4}
+# Without a student number, these columns apply to every sibling on the row.
+_FAMILY_KINDS = {ColumnKind.PARENT_EMAIL, ColumnKind.TRACK, ColumnKind.DISCIPLINE, ColumnKind.TEAM}
 
 
 def match_columns(headers: Sequence[str]) -> list[Column]:
@@ -88,10 +98,29 @@ def match_columns(headers: Sequence[str]) -> list[Column]:
     )
     columns: list[Column] = []
     for _, column in ranked_columns:
-        kept_count = sum(kept.kind is column.kind for kept in columns)
+        kept_count = sum(_is_same_field(kept, column) for kept in columns)
         if kept_count < _MAX_COLUMN_COUNTS.get(column.kind, 1):
             columns.append(column)
     return sorted(columns, key=lambda column: column.index)
+
+
+def group_columns_by_student(columns: Sequence[Column]) -> list[list[Column]]:
+    """Return the first student's columns, then each sibling's, their own before the family's."""
+    first_columns = [column for column in columns if column.student_number in (None, 1)]
+    sibling_numbers = {column.student_number or 1 for column in columns} - {1}
+    family_columns = [
+        column
+        for column in columns
+        if column.student_number is None and column.kind in _FAMILY_KINDS
+    ]
+    return [first_columns] + [
+        [column for column in columns if column.student_number == number] + family_columns
+        for number in sorted(sibling_numbers)
+    ]
+
+
+def _is_same_field(first: Column, second: Column) -> bool:
+    return first.kind is second.kind and (first.student_number or 1) == (second.student_number or 1)
 
 
 def _rank_column(index: int, header: str) -> tuple[tuple[int, bool], Column] | None:

@@ -17,7 +17,12 @@ from marquee.programs.errors import (
     RosterFileNotTextError,
     RosterTooManyRowsError,
 )
-from marquee.programs.roster_file.columns import Column, ColumnKind, match_columns
+from marquee.programs.roster_file.columns import (
+    Column,
+    ColumnKind,
+    group_columns_by_student,
+    match_columns,
+)
 
 _DELIMITERS = (",", ";", "\t", "|")
 _HEADER_SEARCH_ROW_COUNT = 50
@@ -123,20 +128,34 @@ def _list_header_candidates(text: str, delimiter: str) -> Iterator[_Header]:
 
 
 def _read_body(text: str, header: _Header) -> Iterator[TableRow]:
+    first_columns, *sibling_column_groups = group_columns_by_student(header.columns)
     for number, row in islice(_split_rows(text, header.delimiter), header.row_number, None):
         # Excel can append a million rows of bare delimiters.
         if not any(row):
             continue
-        values = [
-            (column, value)
-            for column in header.columns
-            if column.index < len(row) and (value := clean_cell(row[column.index]))
-        ]
-        if _is_student_row(values):
-            cells: dict[ColumnKind, list[str]] = {}
-            for column, value in values:
-                cells.setdefault(column.kind, []).append(value)
-            yield TableRow(number, cells)
+        if _is_student_row(values := _read_values(row, first_columns)):
+            yield _build_row(number, values)
+        for sibling_columns in sibling_column_groups:
+            values = _read_values(row, sibling_columns)
+            if _is_student_row(
+                [(column, value) for column, value in values if column.student_number]
+            ):
+                yield _build_row(number, values)
+
+
+def _read_values(row: list[str], columns: list[Column]) -> list[tuple[Column, str]]:
+    return [
+        (column, value)
+        for column in columns
+        if column.index < len(row) and (value := clean_cell(row[column.index]))
+    ]
+
+
+def _build_row(number: int, values: list[tuple[Column, str]]) -> TableRow:
+    cells: dict[ColumnKind, list[str]] = {}
+    for column, value in values:
+        cells.setdefault(column.kind, []).append(value)
+    return TableRow(number, cells)
 
 
 def _is_student_row(values: list[tuple[Column, str]]) -> bool:

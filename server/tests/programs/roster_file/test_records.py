@@ -114,3 +114,25 @@ def test_accepts_exactly_the_maximum_row_count():
 )
 def test_rejects_a_file_with_its_cause(content, expected_code):
     assert read_error(content).code == expected_code
+
+
+SIBLING_HEADER = (
+    "athlete_1_name,athlete_1_grade,athlete_2_name,athlete_2_grade,Guardian_1_Email,Sport"
+)
+
+
+def test_siblings_on_one_row_are_separate_students():
+    records = read_file(f"{SIBLING_HEADER}\nJosé,11,Ana,6,rosa@example.com,Soccer").records
+
+    assert [
+        (item.row_number, item.name, item.grad_year, item.parent_email) for item in records
+    ] == [
+        (2, "José", "11", "rosa@example.com"),
+        (2, "Ana", "6", "rosa@example.com"),
+    ]
+
+
+def test_empty_sibling_columns_add_no_student():
+    records = read_file(f"{SIBLING_HEADER}\nJosé,11,,,rosa@example.com,Soccer").records
+
+    assert [record.name for record in records] == ["José"]

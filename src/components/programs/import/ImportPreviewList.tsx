@@ -39,7 +39,7 @@ export function ImportPreviewList({ groups, header, onEditRow }: ImportPreviewLi
     <FlashList
       data={groups[shownGroup]}
       renderItem={({ item }) => <ImportRowItem row={item} onEdit={onEditRow} />}
-      keyExtractor={(row) => String(row.rowNumber)}
+      keyExtractor={(row) => String(row.index)}
       maintainVisibleContentPosition={{ disabled: true }}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={CONTENT_STYLE}

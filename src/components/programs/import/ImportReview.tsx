@@ -180,7 +180,7 @@ function ImportPreview({
           student={editedRow}
           problem={describeRowErrors(editedRow)}
           submitLabel="Save row"
-          onSubmit={(details) => editRow(editedRow.rowNumber, details)}
+          onSubmit={(details) => editRow(editedRow.index, details)}
           onClose={() => setEditedRow(null)}
         />
       )}
