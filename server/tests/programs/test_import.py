@@ -51,6 +51,7 @@ def test_dry_run_returns_the_rows_and_sends_nothing(import_rows, read_emails):
 
     assert response.json()["rows"] == [
         {
+            "index": 0,
             "rowNumber": 2,
             "name": "Lee Carter",
             "email": "lee@example.com",
