@@ -18,12 +18,13 @@ export const moderationRoutes: FakeRoutes = {
   'POST /reports': ({ body, state, user }) => {
     const report = parseInput(zNewReport, body);
     const { reports } = state.moderation;
-    if (reports.has(report.id)) return;
+    const { id = crypto.randomUUID() } = report;
+    if (reports.has(id)) return;
 
     const ownReports = [...reports.values()].filter(({ reporterId }) => reporterId === user.id);
     if (ownReports.length >= MAX_DAILY_REPORT_COUNT) {
       throw new FakeApiError(429, 'report_limit_reached', { retryAfterSeconds: DAY_SECONDS });
     }
-    reports.set(report.id, { ...report, reporterId: user.id });
+    reports.set(id, { ...report, reporterId: user.id });
   },
 };

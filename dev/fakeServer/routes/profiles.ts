@@ -66,8 +66,8 @@ function requireFamilyProfile({ params, state, user }: AuthenticatedRequest): Pr
   return profile;
 }
 
-function validateGradYear(gradYear: number | null, profile: ProfileDetail): void {
-  if (gradYear === null || gradYear === profile.sections.basics.gradYear) return;
+function validateGradYear(gradYear: number | null | undefined, profile: ProfileDetail): void {
+  if (typeof gradYear !== 'number' || gradYear === profile.sections.basics.gradYear) return;
   const yearsToGraduation = gradYear - new Date().getFullYear();
   if (yearsToGraduation < 0 || yearsToGraduation > MAX_YEARS_TO_GRADUATION) {
     const code = 'grad_year_out_of_range';
