@@ -12,7 +12,9 @@ from marquee.core.clock import get_now, get_today
 from marquee.core.events import EventKind, publish_event
 from marquee.models.discovery import ProfileVisit, SavedProfile
 from marquee.models.messaging import ContactRequest
+from marquee.models.organizations import Membership, MembershipStatus
 from marquee.models.profiles import StudentProfile, Visibility, VisibilityConsent
+from marquee.models.programs import RosterEntry
 from marquee.profiles.errors import ConsentRequiredError
 from marquee.profiles.schemas import ConsentText, VisibilityUpdate
 
@@ -39,7 +41,7 @@ def list_consent_texts(profile: StudentProfile) -> list[ConsentText]:
     return [ConsentText(visibility=key, text=text) for key, text in CONSENT_TEXTS.items()]
 
 
-def announce_profile_hidden(session: Session, profile_id: UUID) -> None:
+def announce_hidden_to_recruiters(session: Session, profile_id: UUID) -> None:
     """Tells the recruiters whose app is likely to hold the profile to drop it."""
     yesterday = get_today() - timedelta(days=1)
     recruiter_ids: CompoundSelect[UUID] = union(
@@ -54,13 +56,30 @@ def announce_profile_hidden(session: Session, profile_id: UUID) -> None:
     publish_event(session, session.scalars(recruiter_ids), EventKind.PROFILE_HIDDEN, profile_id)
 
 
+def announce_hidden_to_leaders(session: Session, profile_id: UUID) -> None:
+    """Tells the leaders of the profile's rosters to reload. Call it before deleting an entry."""
+    leader_ids = (
+        select(Membership.user_id)
+        .join(RosterEntry, RosterEntry.organization_id == Membership.organization_id)
+        .where(RosterEntry.profile_id == profile_id, Membership.status == MembershipStatus.ACTIVE)
+    )
+    publish_event(session, session.scalars(leader_ids), EventKind.PROFILE_HIDDEN, profile_id)
+
+
+def announce_profile_hidden(session: Session, profile_id: UUID) -> None:
+    announce_hidden_to_recruiters(session, profile_id)
+    announce_hidden_to_leaders(session, profile_id)
+
+
 def apply_visibility(session: Session, profile: StudentProfile, visibility: Visibility) -> None:
     """Sets the visibility without checking permission or consent."""
     if visibility == profile.visibility:
         return
     if profile.visibility == Visibility.RECRUITERS:
         profile.visibility_version += 1
-        announce_profile_hidden(session, profile.id)
+        announce_hidden_to_recruiters(session, profile.id)
+    if visibility == Visibility.PRIVATE:
+        announce_hidden_to_leaders(session, profile.id)
     if visibility == Visibility.RECRUITERS:
         # To a recruiter, a profile that appears has changed.
         profile.updated_at = get_now()

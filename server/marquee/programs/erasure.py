@@ -16,6 +16,7 @@ from marquee.models.programs import (
     RosterInvitation,
 )
 from marquee.models.users import User
+from marquee.profiles.visibility import announce_hidden_to_leaders
 from marquee.programs.invitations import IS_UNACCEPTED
 
 
@@ -47,6 +48,7 @@ def erase_profile_data(session: Session, profile: StudentProfile) -> None:
     names_child = RosterInvitation.parent_email.in_(parent_emails) & (
         fold_accents(RosterInvitation.name) == fold_accents(literal(profile.display_name))
     )
+    announce_hidden_to_leaders(session, profile.id)
     session.execute(delete(RosterEntry).where(RosterEntry.profile_id == profile.id))
     session.execute(delete(RosterInvitation).where(RosterInvitation.profile_id == profile.id))
     session.execute(delete(RosterInvitation).where(IS_UNACCEPTED, names_child))

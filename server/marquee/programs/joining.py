@@ -20,7 +20,7 @@ from marquee.models.profiles import Visibility
 from marquee.models.programs import Recipient, RosterEntry, RosterInvitation
 from marquee.models.users import Role
 from marquee.profiles.schemas import VisibilityUpdate
-from marquee.profiles.visibility import CONSENT_TEXTS, change_visibility
+from marquee.profiles.visibility import CONSENT_TEXTS, announce_hidden_to_leaders, change_visibility
 from marquee.programs import entries
 from marquee.programs.errors import AlreadyOnRosterError, ProgramCodeInvalidError
 from marquee.programs.invitation_schemas import JoinRequest, LinkedPrograms, ProgramInvitation
@@ -140,4 +140,5 @@ def leave_program(
     session: Session, caller: Caller, profile_id: UUID, organization_id: UUID
 ) -> None:
     load_decidable_profile(session, caller, profile_id)
+    announce_hidden_to_leaders(session, profile_id)
     entries.remove_entry(session, organization_id, profile_id)

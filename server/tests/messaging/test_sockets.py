@@ -7,6 +7,7 @@ from starlette.websockets import WebSocketDisconnect
 from marquee.core.events import Event, EventKind, publish_event
 from marquee.messaging.live import sockets
 from marquee.messaging.live.hub import MAX_QUEUED_FRAMES, RESYNC_FRAME, EventHub
+from marquee.models.profiles import Visibility
 from tests.factories import Actor
 
 
@@ -75,6 +76,32 @@ def test_block_reaches_recruiter_as_hidden_profile_only(
 
         expected = [{"kind": "profile_hidden", "resourceId": str(student.profile.id)}]
         assert drain_frames(socket, recruiter) == expected
+
+
+@pytest.mark.parametrize(("visibility", "event_count"), [("private", 1), ("program", 0)])
+def test_leader_hears_of_a_visibility_only_if_it_hides_the_profile(
+    client, factory, connect_socket, drain_frames, student, visibility, event_count
+):
+    leader = factory.create_leader(student.profile)
+    path = f"/profiles/{student.profile.id}/visibility"
+    with connect_socket(leader) as socket:
+        client.put(
+            path, json={"visibility": visibility}, headers=student.headers
+        ).raise_for_status()
+
+        assert len(drain_frames(socket, leader)) == event_count
+
+
+def test_deletion_of_a_private_profile_reaches_leader(
+    client, factory, connect_socket, drain_frames
+):
+    student = factory.create_student(visibility=Visibility.PRIVATE)
+    leader = factory.create_leader(student.profile)
+    with connect_socket(leader) as socket:
+        client.delete("/me", headers=student.headers)
+
+        expected = [{"kind": "profile_hidden", "resourceId": str(student.profile.id)}]
+        assert drain_frames(socket, leader) == expected
 
 
 def test_sign_out_closes_socket(client, connect_socket, student):
