@@ -32,6 +32,8 @@ DEMO_EMAILS = [
     ]
 ]
 COLLEGE, CLUB, SCHOOL = OrganizationType.COLLEGE, OrganizationType.CLUB, OrganizationType.SCHOOL
+# Account name, display name, role, title, organization name and organization type.
+DemoStaffMember = tuple[str, str, Role, str, str, OrganizationType]
 VERIFIED_STAFF = [
     ("recruiter", "Dana Okafor", Role.RECRUITER, "Head coach", "Lakeview College", COLLEGE),
     ("coach", "Ben Halvorsen", Role.RECRUITER, "Assistant coach", "North Ridge State", COLLEGE),
@@ -84,33 +86,31 @@ def add_profile(session: Session, student: DemoStudent, user: User | None) -> St
     return profile
 
 
-def add_staff(session: Session, *, verified: bool) -> None:
-    for name, display_name, role, title, organization_name, organization_type in (
-        VERIFIED_STAFF if verified else PENDING_STAFF
-    ):
-        user = add_user(session, name, display_name, role)
-        user.status = UserStatus.ACTIVE if verified else UserStatus.PENDING
-        organization = Organization(
-            name=organization_name, type=organization_type, verified=verified
-        )
-        session.add(organization)
-        session.flush()
-        domain = "example.com" if role == Role.RECRUITER else "example.org"
-        membership = Membership(
-            user_id=user.id,
-            organization_id=organization.id,
-            role=role,
-            title=title,
-            staff_url=f"https://www.{domain}/staff/{name}",
-            status=MembershipStatus.ACTIVE if verified else MembershipStatus.PENDING,
-        )
-        session.add(membership)
+def add_staff_member(session: Session, member: DemoStaffMember, *, verified: bool) -> None:
+    name, display_name, role, title, organization_name, organization_type = member
+    user = add_user(session, name, display_name, role)
+    user.status = UserStatus.ACTIVE if verified else UserStatus.PENDING
+    organization = Organization(name=organization_name, type=organization_type, verified=verified)
+    session.add(organization)
+    session.flush()
+    domain = "example.com" if role == Role.RECRUITER else "example.org"
+    membership = Membership(
+        user_id=user.id,
+        organization_id=organization.id,
+        role=role,
+        title=title,
+        staff_url=f"https://www.{domain}/staff/{name}",
+        status=MembershipStatus.ACTIVE if verified else MembershipStatus.PENDING,
+    )
+    session.add(membership)
 
 
 def seed_accounts(session: Session) -> None:
     add_user(session, "admin", "Morgan Lee", Role.ADMIN)
-    add_staff(session, verified=True)
-    add_staff(session, verified=False)
+    for member in VERIFIED_STAFF:
+        add_staff_member(session, member, verified=True)
+    for member in PENDING_STAFF:
+        add_staff_member(session, member, verified=False)
     add_profile(session, CREATIVE, add_user(session, "creative", CREATIVE.name, Role.STUDENT))
     parent = add_user(session, "parent", "Ana Torres", Role.PARENT)
     for profile in (
