@@ -6,6 +6,8 @@ from decimal import Decimal
 from functools import lru_cache
 from typing import Any
 
+from sqlalchemy import func
+
 from marquee.access.policy import Condition
 from marquee.catalog.disciplines import get_discipline, list_disciplines, resolve_position
 from marquee.catalog.states import get_region
@@ -19,6 +21,11 @@ CONDITION_BUILDERS: dict[str, Callable[[Any], Condition]] = {
     "track": lambda track: StudentProfile.track == track,
     "discipline": lambda code: StudentProfile.discipline == code,
     "positions": lambda labels: StudentProfile.position_or_focus.bool_op("&&")(labels),
+    # Hides the position from the planner, which would take it as independent of the discipline,
+    # expect too few rows, and fetch them all instead of stopping after a page.
+    "discipline_position": lambda label: func.array_position(
+        StudentProfile.position_or_focus, label
+    ).is_not(None),
     "team_category": lambda category: StudentProfile.team_category == category,
     "min_grad_year": lambda year: StudentProfile.grad_year >= year,
     "max_grad_year": lambda year: StudentProfile.grad_year <= year,
@@ -37,11 +44,10 @@ def resolve_filter_values(filters: SearchFilters) -> dict[str, Any]:
     """Returns the value of each active condition, by its key in CONDITION_BUILDERS."""
     region_states = get_region(filters.region).state_codes if filters.region else []
     current_year = get_today().year
-    position = filters.position_or_focus
     values = {
-        "track": filters.track,
+        "track": None if is_track_implied(filters) else filters.track,
         "discipline": filters.discipline,
-        "positions": list_position_labels(position, filters.discipline) if position else None,
+        **resolve_position_values(filters.position_or_focus, filters.discipline),
         "team_category": filters.team_category,
         "min_grad_year": filters.min_grad_year,
         "max_grad_year": filters.max_grad_year,
@@ -59,17 +65,31 @@ def build_filter_conditions(values: dict[str, Any]) -> list[Condition]:
     return [CONDITION_BUILDERS[key](value) for key, value in values.items()]
 
 
+def is_track_implied(filters: SearchFilters) -> bool:
+    """The planner takes conditions as independent, so a redundant one lowers its row estimate."""
+    return filters.discipline is not None and (
+        get_discipline(filters.discipline).track == filters.track
+    )
+
+
 def excludes_past_classes(filters: SearchFilters, current_year: int) -> bool:
     """Past classes match only a range that has its own start, or that ends in the past."""
     ends_in_past = filters.max_grad_year is not None and filters.max_grad_year < current_year
     return filters.min_grad_year is None and not ends_in_past
 
 
+def resolve_position_values(text: str | None, discipline_code: str | None) -> dict[str, Any]:
+    if text is None:
+        return {}
+    if discipline_code is None:
+        return {"positions": list_position_labels(text)}
+    return {"discipline_position": resolve_position(get_discipline(discipline_code), text)}
+
+
 @lru_cache(maxsize=1024)
-def list_position_labels(text: str, discipline_code: str | None) -> list[str]:
+def list_position_labels(text: str) -> list[str]:
     """Returns the stored labels that `text` can name, as a label or as an alias."""
-    disciplines = [get_discipline(discipline_code)] if discipline_code else list_disciplines()
-    return sorted({resolve_position(discipline, text) for discipline in disciplines})
+    return sorted({resolve_position(discipline, text) for discipline in list_disciplines()})
 
 
 def build_substring_pattern(text: str) -> str:

@@ -6,7 +6,7 @@ from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, Select, Uuid, bindparam, func, literal_column, select, tuple_
+from sqlalchemy import ScalarSelect, Select, Uuid, bindparam, func, select, tuple_
 from sqlalchemy.orm import Session
 
 from marquee.access.caller import Caller
@@ -52,7 +52,7 @@ def search_profiles(session: Session, caller: Caller, query: SearchQuery) -> Pag
     return Page(items=[build_card(caller, row) for row in page_rows], next_cursor=next_cursor)
 
 
-@lru_cache(maxsize=512)
+@lru_cache(maxsize=1024)
 def build_page_statement(
     filter_keys: tuple[str, ...], sort: SearchSort, *, has_cursor: bool, today: date
 ) -> Select[*tuple[Any, ...]]:
@@ -78,8 +78,7 @@ def build_page_statement(
         select(StudentProfile.id, sort_key.label("sort_value"))
         .where(build_recruiter_condition(recruiter_id), *conditions)
         .order_by(sort_key.desc(), StudentProfile.id.desc())
-        # A literal, so that a prepared statement's generic plan also knows the limit.
-        .limit(literal_column(str(DEFAULT_PAGE_SIZE + 1)))
+        .limit(DEFAULT_PAGE_SIZE + 1)
         .subquery("page")
     )
     return (

@@ -78,6 +78,7 @@ LISTED_PREDICATE = text("status = 'active' AND visibility = 'recruiters'")
 SEARCH_COLUMNS = [
     "id",
     "updated_at",
+    "display_name",
     "track",
     "discipline",
     "position_or_focus",
@@ -110,11 +111,12 @@ SEARCH_INDEXES = (
     # For rare filter values, whose few matches are cheaper to find first and then sort.
     build_covering_index("state", "state", "discipline", "grad_year"),
     build_covering_index("grad_year", "grad_year", "discipline", "normalized_gpa"),
+    Index("ix_student_profiles_search_min_gpa", StudentProfile.normalized_gpa),
+    # Not partial: the planner would read the whole index just to apply its predicate.
     Index(
         "ix_student_profiles_search_position",
         StudentProfile.position_or_focus,
         postgresql_using="gin",
-        postgresql_where=LISTED_PREDICATE,
     ),
     # Not partial: the planner ignores the statistics of a partial index's expression.
     Index(
