@@ -30,6 +30,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: './tests/e2e', testMatch: '*.spec.ts' },
+    { name: 'benchmark', testDir: './tests/benchmarks', testMatch: '*.spec.ts' },
     {
       name: 'screenshots',
       testDir: './tests/screenshots',
