@@ -1,8 +1,9 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, usePrefetchQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { getErrorStatus } from '@/api/errors';
 import {
+  getContactStatusOptions,
   getProfileCardOptions,
   getProfileViewOptions,
   recordProfileVisitMutation,
@@ -19,6 +20,8 @@ export function useRecruiterProfile(profileId: string) {
   const options = { path: { profile_id: profileId } };
   const viewQuery = useQuery({ ...getProfileViewOptions(options), staleTime: 0 });
   const cardQuery = useQuery(getProfileCardOptions(options));
+  // The contact button mounts only after the profile has loaded.
+  usePrefetchQuery(getContactStatusOptions(options));
   const { mutate: recordVisit } = useMutation({
     ...recordProfileVisitMutation(),
     onSuccess: (_data, { path }) => {
