@@ -24,6 +24,7 @@ test('accepting a contact request opens a thread in which both sides write', asy
   await openTab('Inbox');
   await press(/^Requests/, 'tab');
   await press('Accept');
+  await press('Not now');
   await writeMessage('I would love to.');
   screen.unmount();
 

@@ -1,5 +1,6 @@
+import { deleteMe } from '@/api/generated';
 import { createStudent, createVerifiedStaffMember } from '@tests/support/realServer/accounts';
-import { addToRoster, buildRosterCsv } from '@tests/support/realServer/programs';
+import { addToRoster, buildRosterCsv, inviteToRoster } from '@tests/support/realServer/programs';
 import { waitForEmail } from '@tests/support/realServer/signIn';
 import { getTestServer } from '@tests/support/realServer/testServer';
 
@@ -67,4 +68,33 @@ test('a leader removes a student from the roster', async ({ app }) => {
   await app.press(/^Remove$/);
 
   await expect(app.getText('Bring in your students')).toBeVisible();
+});
+
+test('a deleted student leaves an open roster at once', async ({ app }) => {
+  const leader = await createVerifiedStaffMember('leader');
+  const student = await createStudent();
+  await addToRoster(leader, student);
+  await app.open(leader);
+  await expect(app.getText(student.displayName)).toBeVisible();
+
+  await deleteMe({ client: student.client });
+
+  await expect(app.getText('Bring in your students')).toBeVisible();
+});
+
+test('a leader resends an invite and then withdraws it', async ({ app }) => {
+  const leader = await createVerifiedStaffMember('leader');
+  const student = await createStudent();
+  await inviteToRoster(leader, student);
+  await app.open(leader);
+  await app.press('See invitations');
+
+  await app.press(student.displayName);
+  await app.press(/^Resend$/);
+  await expect(app.getText('Invite sent again.')).toBeVisible();
+  await app.press(student.displayName);
+  await app.press('Withdraw invite');
+  await app.press(/^Withdraw$/);
+
+  await expect(app.getText('No invites waiting')).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { updateVisibility } from '@/api/generated';
 import { createStudent, createVerifiedStaffMember } from '@tests/support/realServer/accounts';
 
 import { expect, test } from './support/fixtures';
@@ -52,4 +53,26 @@ test('Discover keeps its scroll position during a visit to a profile', async ({ 
   await app.press('Back');
 
   await expect(card).toBeInViewport({ ratio: 0.9 });
+});
+
+test('Discover drops a hidden profile without moving the visible cards', async ({ app, page }) => {
+  const { client, profileId, displayName } = await createStudent({ visibility: 'recruiters' });
+  await app.open(await createVerifiedStaffMember('recruiter'));
+  await expect(app.getText(displayName)).toBeVisible();
+  const visibleCard = page.getByRole('button', { name: /^Sofia Lindqvist/ });
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 100);
+    await expect(visibleCard).toBeInViewport({ ratio: 1, timeout: 250 });
+    await expect(page.getByText(displayName)).not.toBeInViewport({ timeout: 250 });
+  }).toPass({ intervals: [0] });
+  const expectedTop = (await visibleCard.boundingBox())?.y ?? 0;
+
+  await app.openTab('Settings');
+  const body = { visibility: 'private' } as const;
+  await updateVisibility({ client, path: { profile_id: profileId }, body });
+  await Promise.all([page.waitForResponse(/\/discover\?/), app.openTab('Discover')]);
+
+  await expect(page.getByText(displayName)).toHaveCount(0);
+  await expect.poll(async () => (await visibleCard.boundingBox())?.y).toBeCloseTo(expectedTop, -1);
 });

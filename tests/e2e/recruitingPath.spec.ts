@@ -4,10 +4,15 @@ import {
   getBirthDate,
   getDemoAccount,
 } from '@tests/support/realServer/accounts';
+import { downloadDemoClip } from '@tests/support/realServer/demoClip';
 
 import { expect, test } from './support/fixtures';
 import { PreviewApp } from './support/PreviewApp';
+import { QUEUE_VIEWPORT } from './support/queueViewport';
 import { signUp } from './support/signUp';
+import { expectVideoToPlay, uploadVideo } from './support/video';
+
+const BIO = 'I switch play under pressure.';
 
 async function createVisibleStudent(app: PreviewApp, name: string) {
   await app.open();
@@ -56,8 +61,20 @@ test('a new student and a new recruiter find each other and talk', async ({
     await createPendingRecruiter(recruiterApp, recruiterName);
   });
 
+  await test.step('the student writes a bio and uploads a video', async () => {
+    await studentApp.press('Add Bio');
+    await studentApp.fillField('Your story', BIO);
+    await studentApp.press(/^Save$/);
+    await expect(studentApp.getText('3 of 8 done')).toBeVisible();
+    await studentApp.navigate('Media');
+    await uploadVideo(studentApp, await downloadDemoClip());
+    await expect(studentApp.page.getByRole('button', { name: 'Play Winning goal' })).toBeVisible();
+    await studentApp.press('Back');
+  });
+
   await test.step('an admin verifies the recruiter', async () => {
     const adminApp = new PreviewApp(await browser.newPage());
+    await adminApp.page.setViewportSize(QUEUE_VIEWPORT);
     await adminApp.open(getDemoAccount('admin'));
     await adminApp.press(`Verify ${recruiterName}`);
     await adminApp.press('Verify account');
@@ -65,9 +82,16 @@ test('a new student and a new recruiter find each other and talk', async ({
     await adminApp.page.close();
   });
 
-  await test.step('the recruiter finds the student and requests contact', async () => {
+  await test.step('the recruiter finds the student, reads the bio and plays the video', async () => {
     await recruiterApp.fillField('Search by name', studentName);
     await recruiterApp.press(new RegExp(`^${studentName}`));
+    await expect(recruiterApp.getText(BIO)).toBeVisible();
+    await recruiterApp.press('Play Winning goal');
+    await expectVideoToPlay(recruiterApp);
+    await recruiterApp.press(/^(Back|Close)$/);
+  });
+
+  await test.step('the recruiter requests contact', async () => {
     await recruiterApp.press('Request contact');
     await recruiterApp.fillField('Your message', 'Could we talk about our camp?');
     await recruiterApp.press('Send request');
@@ -78,7 +102,8 @@ test('a new student and a new recruiter find each other and talk', async ({
     await studentApp.press(/1 new contact request/);
     await expect(studentApp.getText('Head coach · Harbor College')).toBeVisible();
     await studentApp.press(/^Accept$/);
-    await expect(studentApp.getText('Invite a parent')).toBeVisible();
+    await expect(studentApp.getText('Bring a parent along?')).toBeVisible();
+    await studentApp.press('Not now');
   });
 
   await test.step('both write', async () => {

@@ -12,6 +12,9 @@ async function openDiscover(app: PreviewApp) {
 test('search and filters', async ({ app, capture }) => {
   await openDiscover(app);
   await capture('discover', { small: true });
+  await app.press(/^Sort:/);
+  await capture('sort');
+  await app.press('Close');
 
   await app.press('Filters');
   await app.press('Sport or discipline');
@@ -39,6 +42,9 @@ test('saved lists and a profile', async ({ app, capture }) => {
   await app.press(/^Status of Imani/);
   await capture('status');
   await app.press('Close');
+  await app.press(/^Options for Imani/);
+  await capture('saved-options');
+  await app.press('Close');
 
   await app.press('Searches', 'tab');
   await expect(app.getText('Texas scholars')).toBeVisible();
@@ -51,6 +57,9 @@ test('saved lists and a profile', async ({ app, capture }) => {
   await capture('profile', { small: true, tall: true });
   await app.press(/ID camp/);
   await capture('note');
+  await app.press('Close');
+  await app.press(/^Report$/);
+  await capture('report-profile');
   await app.press('Close');
   await app.press('Remove from Saved');
   await capture('remove');
@@ -79,6 +88,25 @@ test('loading, failed and offline', async ({ app, capture }) => {
   await app.setOnline(false);
   await app.press('Has video');
   await capture('offline');
+});
+
+test('a saved list and a profile that are loading or failed', async ({ app, capture }) => {
+  await app.stallRequests(/^\/saved-profiles$|\/view$/);
+  await openDiscover(app);
+  await app.press(/^Jordan Ellis/);
+  await capture('profile-loading');
+  await app.press('Back');
+
+  await app.failRequests(/\/view$/);
+  await app.press(/^Imani Brooks/);
+  await expect(app.getText('That didn’t load')).toBeVisible();
+  await capture('profile-error');
+  await app.press('Back');
+
+  await app.openTab('Saved');
+  await capture('saved-loading');
+  await app.setOnline(false);
+  await capture('saved-offline');
 });
 
 test('long names and a hidden profile', async ({ app, capture }) => {

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { acceptRequest, createRequest, sendMessage } from '@/api/generated';
 import type { PreviewApp } from '@tests/e2e/support/PreviewApp';
 import {
@@ -45,6 +47,13 @@ test('student', async ({ app, capture }) => {
   await app.expectNoAccessibilityViolations();
   await app.press('Conversation options');
   await capture('thread-options');
+  await app.press('End conversation');
+  await capture('end-confirmation');
+  await app.press('Cancel');
+  await app.press(/^Perfect/);
+  await capture('message-options');
+  await app.press('Report message');
+  await capture('report-message', { small: true });
 });
 
 test('parent', async ({ app, capture }) => {
@@ -81,7 +90,11 @@ test('long names, a failed message and a block', async ({ app, capture }) => {
   await expect(app.getText(/Your first touch/)).toBeVisible();
   await capture('requests-long-names', { small: true });
   await app.press(/^Accept$/);
-  await expect(app.getText('Invite a parent')).toBeVisible();
+  await expect(app.getText('Bring a parent along?')).toBeVisible();
+  await capture('parent-offer', { small: true });
+  await app.press('Invite a parent');
+  await capture('parent-invitation');
+  await app.press('Close');
   await app.setOnline(false);
   await app.fillField('Message', 'Thank you! When is the camp?');
   await app.press('Send');
@@ -143,4 +156,16 @@ test('loading and failure', async ({ app, capture }) => {
   await app.openTab('Home');
   await app.press(/new contact request|unread message/);
   await capture('thread-loading');
+});
+
+test('a thread that fails or is hidden', async ({ app, capture }) => {
+  await app.failRequests(/\/messages$/);
+  await openInbox(app, getDemoAccount('recruiter'));
+  await app.press(/^Imani Brooks/);
+  await expect(app.getText('That didn’t load')).toBeVisible();
+  await capture('thread-error');
+  await app.press('Back');
+  await app.navigate('Thread', { requestId: randomUUID() });
+  await expect(app.getText('This conversation isn’t available')).toBeVisible();
+  await capture('thread-unavailable');
 });

@@ -2,15 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { createReport } from '@/api/generated';
 import { buildMembershipReview, buildReport } from '@tests/support/factories/moderation';
+import { buildPage } from '@tests/support/factories/pages';
 import { getDemoAccount, getProfileId } from '@tests/support/realServer/accounts';
 
 import { expect, test } from './fixtures';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Okonkwo';
-
-function buildPage(items: unknown[]) {
-  return { items, nextCursor: null };
-}
 
 test('account queue', async ({ app, capture }) => {
   await app.open(getDemoAccount('admin'));
@@ -83,6 +80,42 @@ test('a reported profile', async ({ app, capture }) => {
 
   await app.press(/^Play /);
   await capture('reported-media');
+});
+
+test('a reported message and a closed report', async ({ app, capture }) => {
+  await app.open(getDemoAccount('admin'));
+  await app.openTab('Reports');
+  await app.press(/Miriam Vance/);
+  await expect(app.getText('Evidence')).toBeVisible();
+  await capture('report-message');
+  await app.press('Resolve report');
+  await app.press('Suspend account');
+  await capture('suspend-confirmation');
+  await app.press('Cancel');
+  await app.press('Back');
+
+  await app.press('Closed', 'tab');
+  await app.press(/Rick Dalton/);
+  await expect(app.getText(/evaluation fee/)).toBeVisible();
+  await capture('report-closed');
+  await app.press('Back');
+
+  await app.stallRequests(/^\/admin\/reports\/./);
+  await app.press(/Rick Dalton/);
+  await capture('report-loading');
+});
+
+test('report queue without rows', async ({ app, capture }) => {
+  await app.stubRequests(/^\/admin\/(reports|suspensions)$/, buildPage([]));
+  await app.open(getDemoAccount('admin'));
+  await app.openTab('Reports');
+  await expect(app.getText('No open reports')).toBeVisible();
+  await capture('reports-empty');
+  await app.press('Suspended', 'tab');
+  await capture('suspensions-empty');
+  await app.setOnline(false);
+  await app.press('Closed', 'tab');
+  await capture('reports-offline');
 });
 
 test('closed reports and suspensions', async ({ app, capture }) => {

@@ -47,6 +47,8 @@ test('roster', async ({ app, capture }) => {
   await app.press(/^Program leaders/);
   await expect(app.getText('Club director')).toBeVisible();
   await capture('leaders');
+  await app.press('Invite a leader');
+  await capture('invite-leader');
 });
 
 test('student', async ({ app, capture }) => {
@@ -60,6 +62,7 @@ test('student', async ({ app, capture }) => {
   await expect(app.getText(/Stop by after practice/)).toBeVisible();
   await capture('student-comments', { small: true });
   await app.press('Student options');
+  await capture('student-options');
   await app.press(/^Change team/);
   await capture('student-team');
 });
@@ -94,12 +97,18 @@ test('import', async ({ app, capture }) => {
   await chooseFile(app, 'Choose a file', 'roster.xlsx', 'PK\x03\x04');
   await expect(app.getText('We can’t import this file')).toBeVisible();
   await capture('import-workbook');
+  await chooseFile(app, 'Change file', 'empty.csv', 'Name,Email,Grade,Sport');
+  await expect(app.getText('empty.csv')).toBeVisible();
+  await capture('import-no-rows');
   await chooseFile(app, 'Change file', 'team.csv', 'Name,Email,Grade\nKim Vo,kim@example.com,10');
   await expect(app.getText('One more detail')).toBeVisible();
   await capture('import-missing-column');
   await chooseFile(app, 'Change file', 'spring-roster.csv', ROSTER);
   await expect(app.getText('Row 3 · Sam Ortiz')).toBeVisible();
   await capture('import-to-fix', { small: true });
+  await app.press(/Row 3/);
+  await capture('import-edit-row');
+  await app.press('Close');
   await app.press('Ready', 'tab');
   await capture('import-ready');
   await app.press('Columns and defaults');
@@ -152,4 +161,19 @@ test('family', async ({ app, capture }) => {
   await app.press(/Review invitation/);
   await expect(app.getText('Join program')).toBeVisible();
   await capture('join', { small: true, tall: true });
+});
+
+test('a family without a program', async ({ app, capture }) => {
+  await app.open(await createStudent());
+  await app.navigate('LinkedPrograms');
+  await expect(app.getText('No programs yet')).toBeVisible();
+  await capture('linked-programs-empty');
+  await app.press('Enter an invitation code');
+  await app.fillField('Invitation code', 'ABCDE-23456');
+  await app.press('Continue');
+  await expect(app.page.getByRole('alert').last()).toBeVisible();
+  await capture('join-code-refused');
+  await app.navigate('ProgramLink', { code: 'ABCDE-23456' });
+  await expect(app.getText('This link no longer works')).toBeVisible();
+  await capture('join-link-expired');
 });

@@ -6,6 +6,7 @@ import { FormSheet, FormTextField, useToast } from '@/components/ui';
 import { useSavedProfileActions } from '@/hooks/discovery/useSavedProfileActions';
 import { useZodForm } from '@/hooks/useZodForm';
 import { getFirstName } from '@/utils/text';
+import { getMaxLength } from '@/utils/textSchemas';
 
 const noteSchema = zSavedProfileChange.shape.note.unwrap().unwrap();
 const schema = z.object({ note: noteSchema.trim() });
@@ -44,7 +45,7 @@ export function NoteSheet({ card, onClose }: NoteSheetProps) {
         label="Note"
         isLabelHidden
         multiline
-        maxLength={noteSchema.maxLength ?? undefined}
+        maxLength={getMaxLength(noteSchema)}
         placeholder="What stood out, and what to check next"
       />
     </FormSheet>

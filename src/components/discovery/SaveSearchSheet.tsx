@@ -1,5 +1,3 @@
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 import { z } from 'zod';
 
 import type { SearchFilters } from '@/api/generated';
@@ -7,12 +5,16 @@ import { zNewSavedSearch } from '@/api/generated/zod.gen';
 import { FormSheet, FormTextField, useToast } from '@/components/ui';
 import { useCreateSavedSearch } from '@/hooks/discovery/useSavedSearches';
 import { useCatalog } from '@/hooks/profiles/useCatalog';
+import { useSubmissionId } from '@/hooks/useSubmissionId';
 import { useZodForm } from '@/hooks/useZodForm';
+import { createRequiredTextSchema, getMaxLength } from '@/utils/textSchemas';
 
 import { describeFilters } from './filters';
 
-const MAX_TITLE_LENGTH = zNewSavedSearch.shape.title.maxLength ?? undefined;
-const schema = z.object({ title: z.string().trim().min(1, 'Give this search a name.') });
+const MAX_TITLE_LENGTH = getMaxLength(zNewSavedSearch.shape.title);
+const schema = z.object({
+  title: createRequiredTextSchema(zNewSavedSearch.shape.title, 'Give this search a name.'),
+});
 
 interface SaveSearchSheetProps {
   filters: SearchFilters;
@@ -24,11 +26,12 @@ export function SaveSearchSheet({ filters, onClose }: SaveSearchSheetProps) {
   const toast = useToast();
   const createSearch = useCreateSavedSearch();
   const { data: catalog } = useCatalog();
-  const [id] = useState(randomUUID);
+  const submissionId = useSubmissionId();
   const form = useZodForm({
     schema,
     initialValues: { title: describeFilters(filters, catalog).slice(0, MAX_TITLE_LENGTH) },
     onSubmit: async ({ title }) => {
+      const id = submissionId.getId({ title, filters });
       await createSearch.mutateAsync({ body: { id, title, filters } });
       toast.showSuccess('Search saved. It’s in your Saved tab.');
       onClose();

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import type { ProfileCard, ProspectStatus } from '@/api/generated';
 import { Chip, ChipRow, EmptyState, getPagedItems, IconButton, PagedList } from '@/components/ui';
-import { useRefetchOnFocus } from '@/hooks/discovery/useRefetchOnFocus';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { getCardListOptions, type CardListSource } from '@/services/discovery/cardQueries';
 
 import { ProspectSheets, type ProspectSheetRequest } from './ProspectSheets';

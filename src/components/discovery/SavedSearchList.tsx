@@ -15,8 +15,8 @@ import {
   toIconName,
   useRefreshControl,
 } from '@/components/ui';
-import { useRefetchOnFocus } from '@/hooks/discovery/useRefetchOnFocus';
 import { findDiscipline, useCatalog } from '@/hooks/profiles/useCatalog';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { joinDetails } from '@/utils/text';
 
 import { describeFilters } from './filters';
@@ -78,6 +78,7 @@ function SavedSearchRow({ search }: { search: SavedSearchResponse }) {
       subtitle={description === search.title ? undefined : description}
       accessibilityLabel={joinDetails(search.title, newMatchText)}
       badge={newMatchText && <StatusTag label={newMatchText} tone="success" />}
+      hasChevron={!newMatchText}
       onPress={() => navigation.navigate('SavedSearch', { search })}
     />
   );

@@ -7,6 +7,7 @@ import type { ProfileCard, SearchFilters, SearchSort } from '@/api/generated';
 import { ActionSheet, IconButton, PagedList, Text, TextLink } from '@/components/ui';
 import { useMatchCount } from '@/hooks/discovery/useMatchCount';
 import { useSavedProfileActions } from '@/hooks/discovery/useSavedProfileActions';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { getCardListOptions, type CardListSource } from '@/services/discovery/cardQueries';
 
 import { SORT_LABELS } from './filters';
@@ -34,6 +35,9 @@ export function SearchResults({ filters, empty, accessory }: SearchResultsProps)
   const resultsQuery = useInfiniteQuery(getCardListOptions(source));
   const { countText, refetch: refetchCount } = useMatchCount(filters);
   const { toggleSaved } = useSavedProfileActions();
+  // No event announces that a profile was hidden to a recruiter who has only scrolled past it.
+  useRefetchOnFocus(resultsQuery.refetch);
+  useRefetchOnFocus(refetchCount);
 
   return (
     <>
@@ -57,6 +61,7 @@ export function SearchResults({ filters, empty, accessory }: SearchResultsProps)
         key={JSON.stringify(source)}
         query={resultsQuery}
         onRefresh={refetchCount}
+        isScrollAnchored
         renderItem={({ item }) => (
           <ResultRow card={item} source={source} onToggleSaved={toggleSaved} />
         )}

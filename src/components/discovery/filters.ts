@@ -1,6 +1,7 @@
 import type { Catalog, SearchFilters, SearchSort, Track } from '@/api/generated';
 import { zSearchFilters } from '@/api/generated/zod.gen';
 import { TEAM_CATEGORY_LABELS } from '@/components/profiles/labels';
+import { getMaxLength } from '@/utils/textSchemas';
 
 export const TRACK_LABELS: Record<Track, string> = { athlete: 'Athletes', creative: 'Creatives' };
 
@@ -11,7 +12,7 @@ export const SORT_LABELS: Record<SearchSort, string> = {
 
 const nameSchema = zSearchFilters.shape.name.unwrap().unwrap();
 export const MIN_NAME_LENGTH = nameSchema.minLength ?? 1;
-export const MAX_NAME_LENGTH = nameSchema.maxLength ?? undefined;
+export const MAX_NAME_LENGTH = getMaxLength(nameSchema);
 
 /** Returns the `name` filter for the search field's `text`, or null while it is too short. */
 export function toNameFilter(text: string): string | null {

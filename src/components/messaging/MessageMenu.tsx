@@ -1,10 +1,10 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 
 import type { MessageResponse } from '@/api/generated';
 import { ReportSheet } from '@/components/moderation/ReportSheet';
-import { ActionSheet, useToast, type SheetAction } from '@/components/ui';
+import { ActionSheet, type SheetAction } from '@/components/ui';
 import { useCurrentUser } from '@/contexts/CurrentUserContext';
+import { useCopyText } from '@/hooks/useCopyText';
 
 import { getMessageCaption } from './messageEntries';
 
@@ -15,13 +15,8 @@ interface MessageMenuProps {
 
 export function MessageMenu({ message, onClose }: MessageMenuProps) {
   const viewer = useCurrentUser();
-  const toast = useToast();
+  const copyText = useCopyText('Copied');
   const [reportedId, setReportedId] = useState<string | null>(null);
-
-  async function copyText(text: string) {
-    await setStringAsync(text);
-    toast.showSuccess('Copied');
-  }
 
   function listActions({ id, body, senderId }: MessageResponse): SheetAction[] {
     const actions: SheetAction[] = [];

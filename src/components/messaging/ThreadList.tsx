@@ -1,5 +1,5 @@
 import type { ContactRequestResponse } from '@/api/generated';
-import { Card, ListRow, PagedList, SkeletonRows } from '@/components/ui';
+import { IconTile, LinkCard, PagedList, SkeletonRows, Text } from '@/components/ui';
 import { useInboxSummary, useThreads } from '@/hooks/messaging/useInbox';
 import { formatCount } from '@/utils/numbers';
 
@@ -15,14 +15,17 @@ export function ThreadList({ onReviewRequests }: { onReviewRequests: () => void 
   const pendingCount = useInboxSummary().data?.pendingRequestCount ?? 0;
 
   const requestPrompt = (
-    <Card isFeatured isCompact onPress={onReviewRequests} className="mb-1 py-1.5">
-      <ListRow
-        icon="mail-unread"
-        title={formatCount(pendingCount, 'new contact request')}
-        subtitle="Waiting for your answer"
-        hasChevron
-      />
-    </Card>
+    <LinkCard
+      isFeatured
+      isCompact
+      leading={<IconTile icon="mail-unread" size={44} />}
+      title={formatCount(pendingCount, 'new contact request')}
+      onPress={onReviewRequests}
+    >
+      <Text variant="caption" color="textMuted">
+        Waiting for your answer
+      </Text>
+    </LinkCard>
   );
 
   return (

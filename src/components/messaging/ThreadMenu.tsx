@@ -8,7 +8,7 @@ import { useCurrentUser } from '@/contexts/CurrentUserContext';
 import { useBlockActions } from '@/hooks/messaging/useBlocks';
 import { useRequestActions } from '@/hooks/messaging/useRequestActions';
 
-import { getCounterpart } from './requestText';
+import { getCounterpart, isThreadOpen } from './requestText';
 
 interface ReportTarget {
   targetType: ReportTargetType;
@@ -61,7 +61,7 @@ export function ThreadMenu({ request }: { request: ContactRequestResponse }) {
     );
     if (!request.canRespond) return actions;
 
-    if (request.status === 'accepted' && request.closedAt === null) {
+    if (isThreadOpen(request)) {
       actions.push({
         label: 'End conversation',
         description: 'Stops new messages',

@@ -5,6 +5,7 @@ import type { ContactRequestResponse } from '@/api/generated';
 import { CountBadge, Text } from '@/components/ui';
 import { useCurrentUser } from '@/contexts/CurrentUserContext';
 import { useOpenThread } from '@/hooks/messaging/useOpenThread';
+import { useUnsentMessages } from '@/hooks/messaging/useThread';
 import { formatCompactTimestamp } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 
@@ -16,8 +17,12 @@ export const ThreadRow = memo(function ThreadRow({ request }: { request: Contact
   const openThread = useOpenThread();
   const counterpart = getCounterpart(request, viewer);
   const details = joinDetails(getStudentLabel(request, viewer), counterpart.details);
-  const preview = getThreadPreview(request, viewer);
+  const failedMessage = useUnsentMessages(request.id).find(({ failure }) => failure !== null);
+  const preview = failedMessage
+    ? `Not sent: ${failedMessage.body}`
+    : getThreadPreview(request, viewer);
   const isUnread = request.unreadCount > 0;
+  const previewColor = isUnread ? 'text' : 'textMuted';
 
   return (
     <Pressable
@@ -42,7 +47,7 @@ export const ThreadRow = memo(function ThreadRow({ request }: { request: Contact
         <View className="mt-0.5 flex-row items-center gap-3">
           <Text
             variant={isUnread ? 'bodyMedium' : 'body'}
-            color={isUnread ? 'text' : 'textMuted'}
+            color={failedMessage ? 'danger' : previewColor}
             numberOfLines={1}
             className="flex-1"
           >

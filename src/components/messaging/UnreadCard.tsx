@@ -1,6 +1,4 @@
-import { View } from 'react-native';
-
-import { Avatar, Card, Icon, Text } from '@/components/ui';
+import { Avatar, LinkCard, Text } from '@/components/ui';
 import { useCurrentUser } from '@/contexts/CurrentUserContext';
 import { useInboxSummary } from '@/hooks/messaging/useInbox';
 import { useOpenThread } from '@/hooks/messaging/useOpenThread';
@@ -24,17 +22,10 @@ export function UnreadCard() {
       : formatCount(unreadMessageCount, 'unread message');
 
   return (
-    <Card onPress={() => openThread(latest)}>
-      <View className="flex-row items-center gap-3">
-        <Avatar name={name} />
-        <View className="flex-1">
-          <Text variant="bodyStrong">{title}</Text>
-          <Text variant="caption" color="textMuted" numberOfLines={2}>
-            {joinDetails(getStudentLabel(latest, viewer), name, latest.recruiter?.organizationName)}
-          </Text>
-        </View>
-        <Icon name="chevron-forward" size={18} color="iconMuted" />
-      </View>
-    </Card>
+    <LinkCard leading={<Avatar name={name} />} title={title} onPress={() => openThread(latest)}>
+      <Text variant="caption" color="textMuted" numberOfLines={2}>
+        {joinDetails(getStudentLabel(latest, viewer), name, latest.recruiter?.organizationName)}
+      </Text>
+    </LinkCard>
   );
 }

@@ -99,3 +99,12 @@ export function getRestrictionText(request: ContactRequestResponse, viewer: Me):
 export function isAwaitingAnswer(request: ContactRequestResponse, viewer: Me): boolean {
   return viewer.role !== 'recruiter' && request.status === 'pending' && request.canRespond;
 }
+
+export function isThreadOpen({ status, closedAt }: ContactRequestResponse): boolean {
+  return status === 'accepted' && closedAt === null;
+}
+
+export function isMinorWithoutParent(request: ContactRequestResponse, viewer: Me): boolean {
+  const isMinor = viewer.role === 'student' && viewer.students[0].isMinor;
+  return isMinor && request.parentFirstNames.length === 0;
+}

@@ -1,4 +1,3 @@
-import * as Linking from 'expo-linking';
 import { memo } from 'react';
 import { View } from 'react-native';
 
@@ -13,10 +12,10 @@ import {
   ListRow,
   StatusTag,
   Text,
-  useToast,
 } from '@/components/ui';
 import { useVerifyMembership } from '@/hooks/moderation/useAdminActions';
 import { useConfirmedAction } from '@/hooks/useConfirmedAction';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { formatRelativeDay } from '@/utils/dates';
 import { organizationTypeLabels } from '@/utils/organizations';
 import { roleLabels } from '@/utils/roles';
@@ -104,14 +103,10 @@ function VerifyButton({ membership }: { membership: MembershipReview }) {
 }
 
 function MembershipEvidence({ membership }: { membership: MembershipReview }) {
-  const toast = useToast();
+  const openUrl = useOpenUrl();
   const { organizationName, organizationType, email, emailDomainMatches, staffUrl } = membership;
   const isKnownProgram = membership.status === 'pending' && membership.organizationVerified;
   const matchColor = emailDomainMatches ? 'success' : 'warning';
-
-  function openStaffPage() {
-    Linking.openURL(staffUrl).catch(() => toast.showError('That page couldn’t be opened.'));
-  }
 
   return (
     <View className="-my-2">
@@ -141,7 +136,7 @@ function MembershipEvidence({ membership }: { membership: MembershipReview }) {
         subtitle="Open staff page"
         subtitleColor="accentText"
         trailing={<Icon name="open-outline" size={18} color="iconMuted" />}
-        onPress={openStaffPage}
+        onPress={() => openUrl(staffUrl)}
       />
     </View>
   );

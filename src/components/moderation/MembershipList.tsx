@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { MembershipReview, MembershipStatus } from '@/api/generated';
 import { EmptyState, PagedList, SkeletonCard, SkeletonGroup } from '@/components/ui';
 import { useMemberships } from '@/hooks/moderation/useAdminQueues';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 
 import { MembershipCard } from './MembershipCard';
 import { RejectMembershipSheet } from './RejectMembershipSheet';
@@ -21,6 +22,7 @@ const EMPTY_STATES: Record<MembershipStatus, { title: string; message: string }>
 
 export function MembershipList({ status }: { status: MembershipStatus }) {
   const query = useMemberships(status);
+  useRefetchOnFocus(query.refetch);
   const [membershipToReject, setMembershipToReject] = useState<MembershipReview | null>(null);
 
   return (

@@ -5,6 +5,7 @@ import { zRejection } from '@/api/generated/zod.gen';
 import { Chip, ChipRow, FormSheet, FormTextField, useToast } from '@/components/ui';
 import { useRejectMembership } from '@/hooks/moderation/useAdminActions';
 import { useZodForm } from '@/hooks/useZodForm';
+import { createRequiredTextSchema, getMaxLength } from '@/utils/textSchemas';
 
 const COMMON_REASONS = {
   'Not on the page': 'We couldn’t find your name on that staff page. Send a page that lists you.',
@@ -13,7 +14,14 @@ const COMMON_REASONS = {
     'We couldn’t connect your email to your organization. Switch to your work email in Settings.',
 };
 
-const rejectionSchema = z.object({ reason: z.string().trim().min(1, 'Give them a reason.') });
+const rejectionSchema = z.object({
+  reason: createRequiredTextSchema(zRejection.shape.reason, 'Give them a reason.'),
+});
+
+/** Adds `reason` to the end of `text`, or takes it out if it is already there. */
+function toggleReason(text: string, reason: string): string {
+  return (text.includes(reason) ? text.replace(reason, '') : `${text} ${reason}`).trim();
+}
 
 interface RejectMembershipSheetProps {
   membership: MembershipReview;
@@ -50,8 +58,10 @@ export function RejectMembershipSheet({ membership, onClose }: RejectMembershipS
           <Chip
             key={label}
             label={label}
-            isSelected={form.values.reason === reason}
-            onPress={() => void form.setFieldValue('reason', reason)}
+            isSelected={form.values.reason.includes(reason)}
+            onPress={() =>
+              void form.setFieldValue('reason', toggleReason(form.values.reason, reason))
+            }
           />
         ))}
       </ChipRow>
@@ -59,7 +69,7 @@ export function RejectMembershipSheet({ membership, onClose }: RejectMembershipS
         name="reason"
         label="Reason"
         multiline
-        maxLength={zRejection.shape.reason.maxLength ?? undefined}
+        maxLength={getMaxLength(zRejection.shape.reason)}
       />
     </FormSheet>
   );

@@ -15,6 +15,7 @@ import {
   Text,
 } from '@/components/ui';
 import { useReports } from '@/hooks/moderation/useAdminQueues';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { formatTimestamp } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 
@@ -55,6 +56,7 @@ const ReportCard = memo(function ReportCard({ report }: { report: ReportSummary 
 
 export function ReportList({ status }: { status: ReportStatus }) {
   const query = useReports(status);
+  useRefetchOnFocus(query.refetch);
 
   return (
     <PagedList

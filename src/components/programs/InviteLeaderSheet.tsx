@@ -1,4 +1,5 @@
-import { FormSheet, FormTextField, useToast } from '@/components/ui';
+import { InviteeEmailField } from '@/components/families/InviteeEmailField';
+import { FormSheet, useToast } from '@/components/ui';
 import { useInviteLeader } from '@/hooks/programs/useProgramLeaders';
 import { useZodForm } from '@/hooks/useZodForm';
 import { emailFormSchema } from '@/utils/accountSchemas';
@@ -27,14 +28,7 @@ export function InviteLeaderSheet({ onClose }: { onClose: () => void }) {
       submitLabel="Send invitation"
       error={form.submitError}
     >
-      <FormTextField
-        name="email"
-        label="Their work email"
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-      />
+      <InviteeEmailField label="Their work email" onSubmit={form.submitForm} />
     </FormSheet>
   );
 }

@@ -32,11 +32,7 @@ export function LeaderInvitationCard() {
       title={`Help lead ${invitation.organizationName}`}
       subtitle="One of its leaders invited you to share their roster."
     >
-      <Button
-        label="Accept invitation"
-
-        onPress={() => acceptInvitation(invitation)}
-      />
+      <Button label="Accept invitation" onPress={() => acceptInvitation(invitation)} />
     </Card>
   ));
 }

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 
-import { Card, Icon, IconTile, Text } from '@/components/ui';
+import { IconTile, LinkCard, Text } from '@/components/ui';
 import { useCurrentUser } from '@/contexts/CurrentUserContext';
 import { useProgramInvitations } from '@/hooks/programs/useLinkedPrograms';
 
@@ -12,24 +11,17 @@ export function ProgramInvitationsCard() {
   const { data: invitations } = useProgramInvitations();
 
   return invitations?.map((invitation) => (
-    <Card
+    <LinkCard
       key={invitation.id}
       isFeatured
       isCompact
+      leading={<IconTile icon="people" size={44} />}
+      title={`${invitation.organizationName} invited ${role === 'parent' ? invitation.studentName : 'you'}`}
       onPress={() => navigation.navigate('ProgramInvitation', { invitation })}
     >
-      <View className="flex-row items-center gap-3">
-        <IconTile icon="people" size={44} />
-        <View className="flex-1">
-          <Text variant="bodyStrong">
-            {`${invitation.organizationName} invited ${role === 'parent' ? invitation.studentName : 'you'}`}
-          </Text>
-          <Text variant="captionStrong" color="accentText">
-            Review invitation
-          </Text>
-        </View>
-        <Icon name="chevron-forward" size={18} color="iconMuted" />
-      </View>
-    </Card>
+      <Text variant="captionStrong" color="accentText">
+        Review invitation
+      </Text>
+    </LinkCard>
   ));
 }

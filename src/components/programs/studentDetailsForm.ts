@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { ImportRow } from '@/api/generated';
 import { zRosterRowInput } from '@/api/generated/zod.gen';
 import { emailSchema } from '@/utils/accountSchemas';
+import { createRequiredTextSchema, getMaxLength } from '@/utils/textSchemas';
 
 const { name, gradYear, birthDate, team } = zRosterRowInput.shape;
 
@@ -11,7 +12,7 @@ const optionalEmailSchema = z
   .transform((text) => text.trim() || null)
   .pipe(emailSchema.nullable());
 
-export const MAX_ROSTER_TEXT_LENGTH = name.maxLength ?? undefined;
+export const MAX_ROSTER_TEXT_LENGTH = getMaxLength(name);
 
 export const teamSchema = z
   .string()
@@ -20,7 +21,7 @@ export const teamSchema = z
 
 /** Checks each value's format. The server decides who may be mailed and what is a duplicate. */
 export const studentDetailsSchema = z.object({
-  name: z.string().trim().min(1, 'Enter the student’s name.').pipe(name),
+  name: createRequiredTextSchema(name, 'Enter the student’s name.'),
   email: optionalEmailSchema,
   parentEmail: optionalEmailSchema,
   birthDate,

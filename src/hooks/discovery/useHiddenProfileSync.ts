@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { getProfileViewQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { useLiveEvent } from '@/hooks/messaging/useLiveEvent';
-import { refreshSavedLists, removeCachedCard } from '@/services/discovery/cardQueries';
+import { refreshCardLists, removeCachedCard } from '@/services/discovery/cardQueries';
 
 /** Takes a profile off the screen as soon as the recruiter may no longer see it. */
 export function useHiddenProfileSync(): void {
@@ -10,7 +10,7 @@ export function useHiddenProfileSync(): void {
 
   useLiveEvent('profile_hidden', (profileId) => {
     if (profileId === null) {
-      refreshSavedLists(queryClient);
+      refreshCardLists(queryClient);
       void queryClient.invalidateQueries({ queryKey: [{ _id: 'getProfileView' }] });
       return;
     }

@@ -9,7 +9,11 @@ import {
   type SavedState,
 } from '@/api/generated';
 import { useConfirm, useToast } from '@/components/ui';
-import { patchCachedCard, refreshSavedLists } from '@/services/discovery/cardQueries';
+import {
+  cancelCardListRefetches,
+  patchCachedCard,
+  refreshSavedLists,
+} from '@/services/discovery/cardQueries';
 import { playImpactHaptic } from '@/utils/haptics';
 import { getFirstName } from '@/utils/text';
 
@@ -36,7 +40,8 @@ export function useSavedProfileActions() {
       const path = { profile_id: card.id };
       await (change ? saveProfile({ path, body: change }) : unsaveProfile({ path }));
     },
-    onMutate: ({ card, change }) => {
+    onMutate: async ({ card, change }) => {
+      await cancelCardListRefetches(queryClient);
       const saved = change && { ...INITIAL_SAVED_STATE, ...card.saved, ...change };
       patchCachedCard(queryClient, card.id, {
         saved,

@@ -3,7 +3,7 @@ import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { blockRecruiter, unblockRecruiter } from '@/api/generated';
 import { listBlocksInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { cursorPagingOptions } from '@/api/queryOptions';
-import { useConfirm, useToast } from '@/components/ui';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { invalidateRequests } from '@/services/messaging/inboxCache';
 
 interface Recruiter {
@@ -23,43 +23,40 @@ export function useBlocks(profileId: string) {
 /** Each action asks for confirmation and reports its outcome in a toast. */
 export function useBlockActions(profileId: string) {
   const queryClient = useQueryClient();
-  const confirm = useConfirm();
-  const toast = useToast();
+  const runConfirmedAction = useConfirmedAction();
 
   async function sendAction(
     action: typeof blockRecruiter | typeof unblockRecruiter,
     recruiterId: string,
-    successMessage: string,
   ) {
-    try {
-      await action({ path: { profile_id: profileId, recruiter_id: recruiterId } });
-      toast.showSuccess(successMessage);
-      await invalidateRequests(queryClient);
-    } catch (error) {
-      toast.showError(error);
-    }
+    await action({ path: { profile_id: profileId, recruiter_id: recruiterId } });
+    await invalidateRequests(queryClient);
   }
 
   return {
-    async block({ id, displayName }: Recruiter) {
-      const isConfirmed = await confirm({
-        title: `Block ${displayName}?`,
-        message:
-          'They won’t be able to find the profile or write again. We don’t tell them: the profile just looks private.',
-        confirmLabel: 'Block',
-        isDestructive: true,
-      });
-      if (isConfirmed) await sendAction(blockRecruiter, id, `${displayName} is blocked`);
-    },
+    block: ({ id, displayName }: Recruiter) =>
+      runConfirmedAction({
+        prompt: {
+          title: `Block ${displayName}?`,
+          message:
+            'They won’t be able to find the profile or write again. We don’t tell them: the profile just looks private.',
+          confirmLabel: 'Block',
+          isDestructive: true,
+        },
+        perform: () => sendAction(blockRecruiter, id),
+        successMessage: `${displayName} is blocked`,
+      }),
 
-    async unblock({ id, displayName }: Recruiter) {
-      const isConfirmed = await confirm({
-        title: `Unblock ${displayName}?`,
-        message:
-          'They can see the profile again whenever other recruiters can. Ended conversations stay ended.',
-        confirmLabel: 'Unblock',
-      });
-      if (isConfirmed) await sendAction(unblockRecruiter, id, `${displayName} is unblocked`);
-    },
+    unblock: ({ id, displayName }: Recruiter) =>
+      runConfirmedAction({
+        prompt: {
+          title: `Unblock ${displayName}?`,
+          message:
+            'They can see the profile again whenever other recruiters can. Ended conversations stay ended.',
+          confirmLabel: 'Unblock',
+        },
+        perform: () => sendAction(unblockRecruiter, id),
+        successMessage: `${displayName} is unblocked`,
+      }),
   };
 }

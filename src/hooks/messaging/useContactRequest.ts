@@ -7,11 +7,12 @@ import { zNewContactRequest } from '@/api/generated/zod.gen';
 import { useSubmissionId } from '@/hooks/useSubmissionId';
 import { useZodForm } from '@/hooks/useZodForm';
 import { invalidateRequests } from '@/services/messaging/inboxCache';
+import { createRequiredTextSchema, getMaxLength } from '@/utils/textSchemas';
 
-export const MAX_REQUEST_LENGTH = zNewContactRequest.shape.message.maxLength ?? undefined;
+export const MAX_REQUEST_LENGTH = getMaxLength(zNewContactRequest.shape.message);
 
 const requestSchema = z.object({
-  message: z.string().trim().min(1, 'Write a short note.').pipe(zNewContactRequest.shape.message),
+  message: createRequiredTextSchema(zNewContactRequest.shape.message, 'Write a short note.'),
 });
 
 export function useContactStatus(profileId: string) {

@@ -9,12 +9,16 @@ import {
 } from '@/api/generated/@tanstack/react-query.gen';
 import { cursorPagingOptions } from '@/api/queryOptions';
 
+/** No live event announces a new application or report. */
+export const QUEUE_POLL_INTERVAL_MS = 60_000;
+
 // None of these queries is persisted: evidence about minors stays off the device.
 
 export function useMemberships(status: MembershipStatus) {
   return useInfiniteQuery({
     ...listMembershipsInfiniteOptions({ query: { status } }),
     ...cursorPagingOptions,
+    refetchInterval: QUEUE_POLL_INTERVAL_MS,
   });
 }
 
@@ -22,6 +26,7 @@ export function useReports(status: ReportStatus) {
   return useInfiniteQuery({
     ...listReportsInfiniteOptions({ query: { status } }),
     ...cursorPagingOptions,
+    refetchInterval: QUEUE_POLL_INTERVAL_MS,
   });
 }
 

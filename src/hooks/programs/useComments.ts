@@ -32,7 +32,11 @@ export function useComments(profileId: string) {
   });
 }
 
-export function usePostComment(profileId: string) {
+/** `onPosted` also runs when the caller has unmounted in the meantime. */
+export function usePostComment(
+  profileId: string,
+  { onPosted }: { onPosted: (body: string) => void },
+) {
   const submissionId = useSubmissionId();
   const refreshComments = useRefreshComments(profileId);
 
@@ -42,8 +46,9 @@ export function usePostComment(profileId: string) {
         path: { profile_id: profileId },
         body: { id: submissionId.getId({ profileId, body }), body },
       }),
-    onSuccess() {
+    onSuccess(_response, body) {
       submissionId.reset();
+      onPosted(body);
       return refreshComments();
     },
   });

@@ -8,7 +8,7 @@ const PARTIAL_KEYS = [
   [{ _id: 'listRosterInvitations' }],
 ];
 
-export function isProgramsQuery({ queryKey }: Query): boolean {
+function isProgramsQuery({ queryKey }: Query): boolean {
   return PARTIAL_KEYS.some((partialKey) => partialMatchKey(queryKey, partialKey));
 }
 

@@ -1,12 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 
 import { removeRosterStudent, updateRosterStudent, type ExportRosterData } from '@/api/generated';
 import {
@@ -17,8 +9,9 @@ import {
 import { cursorPagingOptions } from '@/api/queryOptions';
 import { useLiveEvent } from '@/hooks/messaging/useLiveEvent';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 
-import { isProgramsQuery, useRefreshPrograms } from './useRefreshPrograms';
+import { useRefreshPrograms } from './useRefreshPrograms';
 
 export type RosterQuery = NonNullable<ExportRosterData['query']>;
 
@@ -38,15 +31,9 @@ export function useRosterStudents(query: RosterQuery) {
 
 /** A tab stays mounted, so it needs its own triggers to notice what students have done. */
 export function useRosterSync(): void {
-  const queryClient = useQueryClient();
   const refreshPrograms = useRefreshPrograms();
   useLiveEvent('profile_hidden', () => void refreshPrograms());
-  useFocusEffect(
-    useCallback(() => {
-      const filters = { predicate: isProgramsQuery, type: 'active', stale: true } as const;
-      void queryClient.refetchQueries(filters, { cancelRefetch: false });
-    }, [queryClient]),
-  );
+  useRefetchOnFocus(refreshPrograms);
 }
 
 export function useRosterStudent(profileId: string) {

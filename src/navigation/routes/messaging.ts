@@ -1,10 +1,10 @@
 import { BlockedRecruitersScreen } from '@/screens/messaging/BlockedRecruitersScreen';
-import { ThreadScreen } from '@/screens/messaging/ThreadScreen';
+import { ThreadScreen, type ThreadParams } from '@/screens/messaging/ThreadScreen';
 
 import { FAMILY_ROLES, type FeatureRoutes } from './types';
 
 export type MessagingParamList = {
-  Thread: { requestId: string };
+  Thread: ThreadParams;
   BlockedRecruiters: undefined;
 };
 

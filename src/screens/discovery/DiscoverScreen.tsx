@@ -18,8 +18,6 @@ import { useIsVerified } from '@/hooks/accounts/useIsVerified';
 import { useHiddenProfileSync } from '@/hooks/discovery/useHiddenProfileSync';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 
-const NAME_DEBOUNCE_MS = 300;
-
 export function DiscoverScreen() {
   // Discover is a recruiter's first tab, so this subscription lasts as long as the session.
   useHiddenProfileSync();
@@ -36,7 +34,7 @@ function VerifiedDiscover() {
   const [nameText, setNameText] = useState('');
   const [filters, setFilters] = useState<SearchFilters>({});
   const [openSheet, setOpenSheet] = useState<'filters' | 'save' | null>(null);
-  const debouncedNameText = useDebouncedValue(nameText, NAME_DEBOUNCE_MS);
+  const debouncedNameText = useDebouncedValue(nameText);
   const name = toNameFilter(debouncedNameText);
   const appliedFilters = useMemo(() => compactFilters({ ...filters, name }), [filters, name]);
   const hasFilters = Object.keys(appliedFilters).length > 0;

@@ -5,25 +5,17 @@ import { View } from 'react-native';
 import type { SavedSearchResponse } from '@/api/generated';
 import { compactFilters, listActiveFilters } from '@/components/discovery/filters';
 import { SearchResults } from '@/components/discovery/SearchResults';
-import {
-  Chip,
-  ChipRow,
-  EmptyState,
-  IconButton,
-  Screen,
-  useConfirm,
-  useToast,
-} from '@/components/ui';
+import { Chip, ChipRow, EmptyState, IconButton, Screen } from '@/components/ui';
 import { useDeleteSavedSearch, useMarkSavedSearchViewed } from '@/hooks/discovery/useSavedSearches';
 import { useCatalog } from '@/hooks/profiles/useCatalog';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 
 export type SavedSearchParams = { search: SavedSearchResponse };
 
 export function SavedSearchScreen({ route }: StaticScreenProps<SavedSearchParams>) {
   const { search } = route.params;
   const navigation = useNavigation();
-  const toast = useToast();
-  const confirm = useConfirm();
+  const runConfirmedAction = useConfirmedAction();
   const { data: catalog } = useCatalog();
   const deleteSearch = useDeleteSavedSearch();
   const { mutate: markViewed } = useMarkSavedSearchViewed();
@@ -31,18 +23,18 @@ export function SavedSearchScreen({ route }: StaticScreenProps<SavedSearchParams
 
   useEffect(() => markViewed({ path: { search_id: search.id } }), [markViewed, search.id]);
 
-  async function handleDelete() {
-    const isConfirmed = await confirm({
-      title: 'Delete this search?',
-      message: 'Students you saved from it stay in Saved.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
+  async function confirmDeletion() {
+    const isDeleted = await runConfirmedAction({
+      prompt: {
+        title: 'Delete this search?',
+        message: 'Students you saved from it stay in Saved.',
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      },
+      perform: () => deleteSearch.mutateAsync({ path: { search_id: search.id } }),
+      successMessage: 'Search deleted.',
     });
-    if (!isConfirmed) return;
-    deleteSearch.mutate(
-      { path: { search_id: search.id } },
-      { onSuccess: () => navigation.goBack(), onError: (error) => toast.showError(error) },
-    );
+    if (isDeleted && navigation.isFocused()) navigation.goBack();
   }
 
   return (
@@ -55,7 +47,7 @@ export function SavedSearchScreen({ route }: StaticScreenProps<SavedSearchParams
           icon="trash-outline"
           label="Delete search"
           isLoading={deleteSearch.isPending}
-          onPress={() => void handleDelete()}
+          onPress={() => void confirmDeletion()}
         />
       }
     >

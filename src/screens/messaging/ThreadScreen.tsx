@@ -1,6 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 
 import { getErrorStatus } from '@/api/errors';
+import { InviteParentSheet } from '@/components/families/InviteParentSheet';
 import { CounterpartSummary } from '@/components/messaging/CounterpartSummary';
 import { MessageList } from '@/components/messaging/MessageList';
 import { getCounterpart } from '@/components/messaging/requestText';
@@ -11,6 +12,12 @@ import { ThreadSkeleton } from '@/components/messaging/ThreadSkeleton';
 import { EmptyState, QueryState, Screen } from '@/components/ui';
 import { useCurrentUser } from '@/contexts/CurrentUserContext';
 import { useMarkThreadRead, useMessages, useRequest } from '@/hooks/messaging/useThread';
+
+export type ThreadParams = {
+  requestId: string;
+  /** Opens the parent invitation. A parameter, so that accepting from the Inbox can set it. */
+  isInvitingParent?: boolean;
+};
 
 function UnavailableThread() {
   const navigation = useNavigation();
@@ -27,8 +34,9 @@ function UnavailableThread() {
   );
 }
 
-export function ThreadScreen({ route }: StaticScreenProps<{ requestId: string }>) {
-  const { requestId } = route.params;
+export function ThreadScreen({ route }: StaticScreenProps<ThreadParams>) {
+  const { requestId, isInvitingParent = false } = route.params;
+  const navigation = useNavigation();
   const viewer = useCurrentUser();
   const requestQuery = useRequest(requestId);
   const messagesQuery = useMessages(requestId);
@@ -36,6 +44,10 @@ export function ThreadScreen({ route }: StaticScreenProps<{ requestId: string }>
 
   // Checked before the cached data, which must disappear together with the profile.
   if (getErrorStatus(requestQuery.error) === 404) return <UnavailableThread />;
+
+  function setIsInvitingParent(isInviting: boolean) {
+    navigation.navigate('Thread', { requestId, isInvitingParent: isInviting });
+  }
 
   const request = requestQuery.data;
   const contentQuery = {
@@ -57,10 +69,19 @@ export function ThreadScreen({ route }: StaticScreenProps<{ requestId: string }>
       footer={contentQuery.data && <ThreadFooter request={contentQuery.data} />}
       offlineMessage="You’re offline, so messages can’t be sent."
     >
-      {request && <ThreadReaders request={request} />}
+      {request && (
+        <ThreadReaders request={request} onInviteParent={() => setIsInvitingParent(true)} />
+      )}
       <QueryState query={contentQuery} skeleton={<ThreadSkeleton />}>
         {(loadedRequest) => <MessageList request={loadedRequest} query={messagesQuery} />}
       </QueryState>
+      {request && isInvitingParent && (
+        <InviteParentSheet
+          isOpen
+          profileId={request.student.profileId}
+          onClose={() => setIsInvitingParent(false)}
+        />
+      )}
     </Screen>
   );
 }

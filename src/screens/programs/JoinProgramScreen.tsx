@@ -7,6 +7,7 @@ import { Button, ErrorBanner, Form, FormTextField, Screen } from '@/components/u
 import { useSelectedStudent } from '@/contexts/SelectedStudentContext';
 import { useFindInvitation } from '@/hooks/programs/useLinkedPrograms';
 import { useZodForm } from '@/hooks/useZodForm';
+import { getMaxLength } from '@/utils/textSchemas';
 
 const codeSchema = z.object({ code: z.string().trim().min(1, 'Enter the code from your email.') });
 
@@ -41,7 +42,7 @@ export function JoinProgramScreen() {
           autoComplete="off"
           autoCorrect={false}
           enterKeyHint="go"
-          maxLength={zProgramCode.shape.code.maxLength ?? undefined}
+          maxLength={getMaxLength(zProgramCode.shape.code)}
           onSubmitEditing={() => void form.submitForm()}
         />
         <ErrorBanner error={form.submitError} />

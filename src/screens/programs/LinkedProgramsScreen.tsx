@@ -87,7 +87,6 @@ export function LinkedProgramsScreen() {
                           accessibilityLabel={`Leave ${program.name}`}
                           variant="dangerText"
                           size="small"
-
                           onPress={() => confirmLeaving(program)}
                         />
                       )

@@ -18,7 +18,6 @@ import { useRosterSummary } from '@/hooks/programs/useRoster';
 import { useRosterInvitations } from '@/hooks/programs/useRosterInvitations';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 
-const SEARCH_DELAY_MS = 250;
 const EMPTY_STATES: Record<InviteStatus, { icon: IconName; title: string; message: string }> = {
   sent: {
     icon: 'paper-plane',
@@ -45,7 +44,7 @@ export function RosterInvitationsScreen({
   const [searchText, setSearchText] = useState('');
   const [selectedInvitation, setSelectedInvitation] = useState<RosterInvitationResponse>();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+  const search = useDebouncedValue(searchText.trim());
   const invitations = useRosterInvitations({ status, search });
   const summary = useRosterSummary();
 
@@ -60,11 +59,6 @@ export function RosterInvitationsScreen({
     },
     [navigation],
   );
-
-  function refetchInvitations() {
-    void summary.refetch();
-    return invitations.refetch();
-  }
 
   return (
     <Screen title="Invitations" header="back" layout="fixed">
@@ -85,7 +79,8 @@ export function RosterInvitationsScreen({
         />
       </View>
       <PagedList
-        query={{ ...invitations, refetch: refetchInvitations }}
+        query={invitations}
+        onRefresh={summary.refetch}
         renderItem={({ item }) => <InvitationRow invitation={item} onPress={openInvitation} />}
         separator="divider"
         skeleton={<SkeletonRows count={6} />}

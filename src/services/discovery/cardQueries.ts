@@ -32,6 +32,8 @@ export function getCardListOptions(source: CardListSource) {
     },
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
+    // A cached page may hold a profile that has since been hidden.
+    staleTime: 0,
   });
 }
 
@@ -63,8 +65,21 @@ export function patchCachedCard(
   );
 }
 
+/** Keeps a refetch that predates a change from overwriting it. First and next pages still load. */
+export function cancelCardListRefetches(queryClient: QueryClient): Promise<void> {
+  return queryClient.cancelQueries({
+    queryKey: CARD_LISTS_KEY,
+    predicate: ({ state }) => state.data !== undefined && !state.fetchMeta?.fetchMore,
+  });
+}
+
 export function removeCachedCard(queryClient: QueryClient, profileId: string): void {
   updateCardLists(queryClient, (items) => items.filter(({ id }) => id !== profileId));
+  refreshCardLists(queryClient);
+}
+
+export function refreshCardLists(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey: [...CARD_LISTS_KEY, 'search'] });
   void queryClient.invalidateQueries({ queryKey: [{ _id: 'countMatches' }] });
   refreshSavedLists(queryClient);
 }

@@ -1,5 +1,6 @@
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
+import { getErrorStatus } from '@/api/errors';
 import type {
   ContactRequestResponse,
   ListMessagesResponse,
@@ -41,6 +42,12 @@ export async function invalidateMessages(
 
 export function storeRequest(queryClient: QueryClient, request: ContactRequestResponse): void {
   queryClient.setQueryData(getRequestQueryKey({ path: { request_id: request.id } }), request);
+}
+
+/** True when the last fetch of the request answered 404, as it does once the profile is hidden. */
+export function isThreadHidden(queryClient: QueryClient, requestId: string): boolean {
+  const state = queryClient.getQueryState(getRequestQueryKey({ path: { request_id: requestId } }));
+  return getErrorStatus(state?.error) === 404;
 }
 
 /** Adds `message` to its thread, unless a refetch has already brought it. */

@@ -1,9 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { FakeServer } from '@dev/fakeServer';
 import { buildProfileCard } from '@tests/support/factories/discovery';
 import { buildRecruiter } from '@tests/support/factories/users';
-import { fillField, press, selectOption } from '@tests/support/interactions';
+import { fillField, openTab, press, selectOption } from '@tests/support/interactions';
 import { renderApp } from '@tests/support/renderApp';
 
 import { createRecruiterServer, renderRecruiterApp } from './renderRecruiterApp';
@@ -169,4 +170,30 @@ it('says that a new search needs a connection', async () => {
   await press('Has video');
 
   expect(await screen.findByText(/^Search needs a connection/)).toBeOnTheScreen();
+});
+
+describe('a profile that was hidden without an event', () => {
+  async function hideListedProfile() {
+    const { server } = await renderRecruiterApp([buildProfileCard()]);
+    await screen.findByText('Maya Torres');
+    server.state.discovery.cards = [];
+  }
+
+  it('leaves the results when the tab regains focus', async () => {
+    await hideListedProfile();
+
+    await openTab('Inbox');
+    await openTab('Discover');
+
+    expect(await screen.findByText('No students yet')).toBeOnTheScreen();
+  });
+
+  it('leaves the results when the app returns to the foreground', async () => {
+    await hideListedProfile();
+
+    act(() => focusManager.setFocused(false));
+    act(() => focusManager.setFocused(true));
+
+    expect(await screen.findByText('No students yet')).toBeOnTheScreen();
+  });
 });

@@ -1,10 +1,11 @@
 import { screen, within } from '@testing-library/react-native';
 
+import { buildPage } from '@tests/support/factories/pages';
 import { buildManagedStudent, buildParent, buildRecruiter } from '@tests/support/factories/users';
 import { openTab, press } from '@tests/support/interactions';
 import { renderApp } from '@tests/support/renderApp';
 
-import { buildPage, recruiter, student, StubbedInbox } from './stubbedInbox';
+import { recruiter, student, StubbedInbox } from './stubbedInbox';
 
 async function openRequests(inbox: StubbedInbox) {
   await inbox.renderApp();
@@ -23,6 +24,7 @@ test('accepting a request opens its thread', async () => {
   await openRequests(new StubbedInbox(student, { status: 'pending' }));
 
   await press('Accept');
+  await press('Not now');
 
   expect(await screen.findByPlaceholderText('Message')).toBeOnTheScreen();
 });
@@ -30,10 +32,20 @@ test('accepting a request opens its thread', async () => {
 test('a minor without a parent is offered an invitation on accepting', async () => {
   await openRequests(new StubbedInbox(student, { status: 'pending' }));
   await press('Accept');
+  await screen.findByText('Bring a parent along?');
 
   await press('Invite a parent');
 
   expect(await screen.findByLabelText('Parent’s email')).toBeOnTheScreen();
+});
+
+test('a minor with a parent is offered no invitation on accepting', async () => {
+  await openRequests(new StubbedInbox(student, { status: 'pending', parentFirstNames: ['Ana'] }));
+
+  await press('Accept');
+  await screen.findByPlaceholderText('Message');
+
+  expect(screen.queryByText('Bring a parent along?')).toBeNull();
 });
 
 test('a refused acceptance says why', async () => {

@@ -1,9 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { BlockedRecruiter } from '@/api/generated';
+import { buildPage } from '@tests/support/factories/pages';
 import { fillField, press } from '@tests/support/interactions';
 
-import { buildPage, recruiter, student, StubbedInbox } from './stubbedInbox';
+import { recruiter, student, StubbedInbox } from './stubbedInbox';
 
 async function chooseOption(label: string) {
   await press('Conversation options');

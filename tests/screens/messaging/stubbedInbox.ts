@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { ContactRequestResponse, Me, MessageResponse, NewMessage } from '@/api/generated';
 import type { FakeServer } from '@dev/fakeServer';
 import { buildContactRequest } from '@dev/fakeServer/routes/messaging';
+import { buildPage } from '@tests/support/factories/pages';
 import { buildRecruiter, buildStudent } from '@tests/support/factories/users';
 import { createFakeSockets } from '@tests/support/fakeSockets';
 import { createFakeServer, renderApp } from '@tests/support/renderApp';
@@ -12,10 +13,6 @@ export const student = buildStudent({ visibility: 'recruiters' });
 
 export function buildRequest(fields: Partial<ContactRequestResponse> = {}): ContactRequestResponse {
   return buildContactRequest(recruiter, student.students[0], fields);
-}
-
-export function buildPage<Item>(items: Item[], nextCursor: string | null = null) {
-  return { items, nextCursor };
 }
 
 /** One request, with stubs that serve it and store its messages. */

@@ -1,10 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import * as messageEntries from '@/components/messaging/messageEntries';
+import { countUnsyncedChanges } from '@/services/signOutHandlers';
+import { buildPage } from '@tests/support/factories/pages';
 import { buildParent } from '@tests/support/factories/users';
-import { fillField, press } from '@tests/support/interactions';
+import { fillField, openTab, press } from '@tests/support/interactions';
 
-import { buildPage, recruiter, student, StubbedInbox } from './stubbedInbox';
+import { recruiter, student, StubbedInbox } from './stubbedInbox';
 
 const SEND_ROUTE = 'POST /requests/:id/messages';
 
@@ -98,6 +100,42 @@ describe('sending', () => {
 
     await screen.findByDisplayValue('Hi!');
     expect(rowRenderSpy).not.toHaveBeenCalled();
+  });
+});
+
+describe('a failed message whose thread was left', () => {
+  async function leaveFailedMessage(inbox: StubbedInbox) {
+    inbox.server.stubError(SEND_ROUTE, 500, 'internal_error');
+    const app = await inbox.renderThread();
+    await sendMessage('Hello');
+    await screen.findByText(/^Not sent/);
+    await press('Back');
+    return app;
+  }
+
+  test('shows in the list of threads', async () => {
+    await leaveFailedMessage(new StubbedInbox(recruiter));
+
+    await openTab('Inbox');
+
+    expect(await screen.findByText('Not sent: Hello')).toBeOnTheScreen();
+  });
+
+  test('counts as unsynced', async () => {
+    await leaveFailedMessage(new StubbedInbox(recruiter));
+
+    expect(countUnsyncedChanges()).toBe(1);
+  });
+
+  test('stops counting as unsynced when the thread is hidden', async () => {
+    const inbox = new StubbedInbox(recruiter);
+    const app = await leaveFailedMessage(inbox);
+
+    inbox.server.stubError('GET /requests/:id', 404, 'not_found');
+    const resourceId = inbox.request.student.profileId;
+    app.getLatestSocket().emitFrame({ kind: 'profile_hidden', resourceId });
+
+    await waitFor(() => expect(countUnsyncedChanges()).toBe(0));
   });
 });
 

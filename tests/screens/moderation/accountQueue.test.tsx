@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildMembershipReview } from '@tests/support/factories/moderation';
 import { buildAdmin } from '@tests/support/factories/users';
-import { press } from '@tests/support/interactions';
+import { fillField, press } from '@tests/support/interactions';
 import { createFakeServer, renderApp } from '@tests/support/renderApp';
 
 const VERIFY_ROUTE = 'POST /admin/memberships/:id/verify';
@@ -71,6 +71,16 @@ test('a common reason fills in the rejection', async () => {
   expect(server.listRequests(REJECT_ROUTE)[0].body).toEqual({
     reason: expect.stringContaining('couldn’t find your name'),
   });
+});
+
+test('a common reason keeps what the admin has typed', async () => {
+  await renderQueue();
+  await press('Reject Chris Yoon');
+  await fillField('Reason', 'Hello Chris.');
+
+  await press('Not on the page');
+
+  expect(await screen.findByDisplayValue(/^Hello Chris\. We couldn’t find/)).toBeOnTheScreen();
 });
 
 test('an admin is told when another admin decided first', async () => {

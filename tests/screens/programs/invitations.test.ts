@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { FakeApiError } from '@dev/fakeServer/http';
-import { buildPage, buildRosterInvitation } from '@tests/support/factories/programs';
+import { buildPage } from '@tests/support/factories/pages';
+import { buildRosterInvitation } from '@tests/support/factories/programs';
 import { buildLeader } from '@tests/support/factories/users';
 import { fillField, press } from '@tests/support/interactions';
 import { createFakeServer, renderApp } from '@tests/support/renderApp';

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import type { LinkedPrograms, Me, ProgramInvitation } from '@/api/generated';
+import { buildPage } from '@tests/support/factories/pages';
 import {
   buildComment,
   buildLinkedProgram,
   buildLinkedPrograms,
-  buildPage,
 } from '@tests/support/factories/programs';
 import { buildManagedStudent, buildParent, buildStudent } from '@tests/support/factories/users';
 import { fillField, press } from '@tests/support/interactions';

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { RosterStudent, RosterSummary } from '@/api/generated';
+import { buildPage } from '@tests/support/factories/pages';
 import {
-  buildPage,
   buildPrivateRosterStudent,
   buildRosterStudent,
   buildRosterSummary,

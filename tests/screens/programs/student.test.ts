@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import type { CommentResponse } from '@/api/generated';
+import { buildPage } from '@tests/support/factories/pages';
 import { buildProfileView } from '@tests/support/factories/profiles';
 import {
   buildComment,
-  buildPage,
   buildPrivateRosterStudent,
   buildRosterStudent,
 } from '@tests/support/factories/programs';
@@ -61,6 +61,19 @@ it('lists a comment once it is sent', async () => {
   await sendComment('Start with your bio.');
 
   expect(await screen.findByText('Start with your bio.')).toBeOnTheScreen();
+});
+
+it('keeps what was typed while a comment was being sent', async () => {
+  const app = await openStudent();
+  let finishSending: (response: unknown) => void = () => undefined;
+  const response = new Promise((resolve) => (finishSending = resolve));
+  app.server.stub(COMMENT_ROUTE, () => response);
+  await sendComment('Start with your bio.');
+
+  await fillField('Comment', 'Start with your bio. Then add film.');
+  finishSending(buildComment());
+
+  expect(await screen.findByDisplayValue('Then add film.')).toBeOnTheScreen();
 });
 
 it('retries a failed comment with the same text and id', async () => {

@@ -12,9 +12,7 @@ import type {
 } from '@/api/generated';
 import type { FakeServer } from '@dev/fakeServer';
 
-export function buildPage<Item>(items: Item[]) {
-  return { items, nextCursor: null };
-}
+import { buildPage } from './pages';
 
 export function buildRosterStudent(fields: Partial<RosterStudent> = {}): RosterStudent {
   return {

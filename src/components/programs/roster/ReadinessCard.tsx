@@ -2,7 +2,7 @@ import { Pressable, View } from 'react-native';
 
 import type { Readiness, RosterSummary } from '@/api/generated';
 import { zReadiness } from '@/api/generated/zod.gen';
-import { Text } from '@/components/ui';
+import { LegendEntry, Text } from '@/components/ui';
 import { colors } from '@/theme';
 import { playSelectionHaptic } from '@/utils/haptics';
 
@@ -45,7 +45,7 @@ export function ReadinessCard({ summary, selectedReadiness, onSelect }: Readines
           ))}
       </View>
       <View className="flex-row justify-between gap-x-2">
-        {segments.map(({ readiness, count, isSelected, style }) => (
+        {segments.map(({ readiness, count, isSelected }) => (
           <Pressable
             key={readiness}
             role="button"
@@ -55,15 +55,12 @@ export function ReadinessCard({ summary, selectedReadiness, onSelect }: Readines
               playSelectionHaptic();
               onSelect(isSelected ? undefined : readiness);
             }}
-            className="min-h-11 shrink flex-row items-center gap-1.5 py-1.5 active:opacity-70"
+            className="min-h-11 shrink flex-row flex-wrap content-center gap-x-1 py-1.5 active:opacity-70"
           >
-            <View className="h-2.5 w-2.5 rounded-full" style={style} />
-            <View className="shrink flex-row flex-wrap gap-x-1">
-              <Text variant="captionStrong">{count}</Text>
-              <Text variant={isSelected ? 'captionStrong' : 'caption'} numberOfLines={1}>
-                {READINESS_LABELS[readiness].toLowerCase()}
-              </Text>
-            </View>
+            <LegendEntry label={String(count)} color={READINESS_COLORS[readiness]} isSelected />
+            <Text variant={isSelected ? 'captionStrong' : 'caption'} numberOfLines={1}>
+              {READINESS_LABELS[readiness].toLowerCase()}
+            </Text>
           </Pressable>
         ))}
       </View>

@@ -16,8 +16,6 @@ import { RosterOverview, RosterOverviewSkeleton } from './RosterOverview';
 import { RosterStudentRow } from './RosterStudentRow';
 import { RosterTableHeader, type RosterOrder } from './RosterTableHeader';
 
-const SEARCH_DELAY_MS = 250;
-
 const renderStudent = ({ item }: { item: RosterStudent }) => <RosterStudentRow student={item} />;
 const getProfileId = (student: RosterStudent) => student.profileId;
 
@@ -28,7 +26,7 @@ export function RosterDashboard() {
   const [searchText, setSearchText] = useState<string | null>(null);
   const [filters, setFilters] = useState<RosterFilterValues>({});
   const [order, setOrder] = useState<RosterOrder>({ sort: 'name', descending: false });
-  const search = useDebouncedValue(searchText?.trim() || undefined, SEARCH_DELAY_MS);
+  const search = useDebouncedValue(searchText?.trim() || undefined);
   const query = { ...filters, ...order, search };
   const students = useRosterStudents(query);
   const summaryQuery = useRosterSummary();
@@ -39,6 +37,7 @@ export function RosterDashboard() {
   const hasStudents = Boolean(summary?.joinedCount);
   const hasInvitations = Boolean(summary && summary.sentCount + summary.bouncedCount > 0);
 
+  /** Also serves the error state's Retry, which has to bring back the totals. */
   function refetchDashboard() {
     void summaryQuery.refetch();
     return students.refetch();

@@ -1,3 +1,5 @@
+import type { Dispatch, SetStateAction } from 'react';
+
 import { zNewComment } from '@/api/generated/zod.gen';
 import { Composer } from '@/components/messaging/Composer';
 import { ErrorBanner } from '@/components/ui';
@@ -7,11 +9,14 @@ interface CommentComposerProps {
   profileId: string;
   /** Held by the screen, so that a draft survives a look at the other segments. */
   draft: string;
-  onChangeDraft: (draft: string) => void;
+  onChangeDraft: Dispatch<SetStateAction<string>>;
 }
 
 export function CommentComposer({ profileId, draft, onChangeDraft }: CommentComposerProps) {
-  const postComment = usePostComment(profileId);
+  const postComment = usePostComment(profileId, {
+    // Text that was typed while the comment was being sent stays in the field.
+    onPosted: (body) => onChangeDraft((text) => text.replace(body, '').trimStart()),
+  });
 
   return (
     <>
@@ -23,7 +28,7 @@ export function CommentComposer({ profileId, draft, onChangeDraft }: CommentComp
         onChangeText={onChangeDraft}
         maxLength={zNewComment.shape.body.maxLength ?? Infinity}
         isSending={postComment.isPending}
-        onSend={(body) => postComment.mutate(body, { onSuccess: () => onChangeDraft('') })}
+        onSend={(body) => postComment.mutate(body)}
       />
     </>
   );

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 
 import { spacing } from '@/theme';
@@ -20,8 +20,6 @@ function CardGap() {
 
 const SEPARATORS = { gap: CardGap, divider: Divider, none: undefined };
 const CONTENT_STYLE = { paddingHorizontal: spacing.gutter, paddingBottom: 24 };
-// FlashList's default anchors the first visible row, which hides rows that a refetch prepends.
-const SCROLL_ANCHORING = { disabled: true };
 
 export function getPagedItems<Item>(data: Pages<Item> | undefined): Item[] {
   return data?.pages.flatMap((page) => page.items) ?? [];
@@ -44,6 +42,8 @@ interface PagedListProps<Item> {
   offlineMessage?: string;
   /** Runs beside the list's own refetch when the user pulls to refresh. */
   onRefresh?: () => unknown;
+  /** Holds the visible rows still when a refetch adds or removes rows above them. */
+  isScrollAnchored?: boolean;
   extraData?: unknown;
   listRef?: Ref<FlashListRef<Item>>;
 }
@@ -58,12 +58,14 @@ export function PagedList<Item>({
   separator = 'gap',
   offlineMessage,
   onRefresh,
+  isScrollAnchored = false,
   extraData,
   listRef,
 }: PagedListProps<Item>) {
   const { data, hasNextPage, isFetchNextPageError, isFetchingNextPage, fetchNextPage } = query;
   const items = useMemo(() => getPagedItems(data), [data]);
   const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh?.()]));
+  const [isScrolled, setIsScrolled] = useState(false);
 
   function handleEndReached() {
     if (hasNextPage && !isFetchingNextPage && !isFetchNextPageError) void fetchNextPage();
@@ -94,7 +96,11 @@ export function PagedList<Item>({
       onEndReached={handleEndReached}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      onScroll={({ nativeEvent }) =>
+        setIsScrolled(isScrollAnchored && nativeEvent.contentOffset.y > 0)
+      }
+      // At the top of the list, an anchor would hide the rows that a refetch prepends.
+      maintainVisibleContentPosition={{ disabled: !isScrolled }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       showsVerticalScrollIndicator={false}

@@ -58,18 +58,19 @@ export function SegmentedControl<Value extends string | number>({
             }}
             className="min-h-[48px] flex-1 flex-row items-center justify-center px-1 active:opacity-70"
           >
-            <Text
-              variant="bodyStrong"
-              color={option.value === value ? 'text' : 'textMuted'}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
-              className="shrink"
-              style={{ fontSize: 13 }}
-            >
-              {option.label}
-            </Text>
-            <View className="absolute -top-1.5 right-0">
-              <CountBadge count={option.badgeCount ?? 0} />
+            <View className="shrink">
+              <Text
+                variant="bodyStrong"
+                color={option.value === value ? 'text' : 'textMuted'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+                style={{ fontSize: 13 }}
+              >
+                {option.label}
+              </Text>
+              <View className="absolute -right-4 -top-3">
+                <CountBadge count={option.badgeCount ?? 0} />
+              </View>
             </View>
           </Pressable>
         ))}
