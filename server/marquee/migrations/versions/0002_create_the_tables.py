@@ -393,8 +393,8 @@ def upgrade() -> None:
     )
     op.create_table(
         "saved_searches",
-        sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("recruiter_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("filters", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -405,7 +405,7 @@ def upgrade() -> None:
             name=op.f("fk_saved_searches_recruiter_id"),
             ondelete="CASCADE",
         ),
-        sa.PrimaryKeyConstraint("id", "recruiter_id", name=op.f("pk_saved_searches")),
+        sa.PrimaryKeyConstraint("recruiter_id", "id", name=op.f("pk_saved_searches")),
     )
     op.create_table(
         "student_profiles",
