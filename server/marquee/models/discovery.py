@@ -36,7 +36,8 @@ class SavedProfile(Base):
 class SavedSearch(Base):
     __tablename__ = "saved_searches"
 
-    recruiter_id: Mapped[UserId] = mapped_column(primary_key=True)
+    # First in the primary key, whose index then finds a recruiter's searches.
+    recruiter_id: Mapped[UserId] = mapped_column(primary_key=True, sort_order=-2)
     # The client generates id, so it is unique only for one recruiter.
     id: Mapped[PrimaryKey]
     title: Mapped[str]
