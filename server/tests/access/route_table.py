@@ -1,8 +1,8 @@
 """Who may call each route. A new route must be added to one of these tables."""
 
-from typing import NamedTuple, get_args
+from typing import NamedTuple
 
-from marquee.families.schemas import GuardianStatement
+from marquee.families.schemas import GUARDIAN_STATEMENT
 
 EDITORS = {"owner", "parent"}
 FAMILY = EDITORS | {"view_only_parent"}
@@ -112,7 +112,9 @@ PROFILE_ROUTES = {
     f"DELETE {PROFILE}/parents/{{link_id}}": Rule({"view_only_parent"}),
     # The scenario's student has an account and its invitation names nobody in the table.
     f"POST {PROFILE}/claim-invitations": Rule(set(), NEW_ROW | {"email": "maya@example.com"}),
-    "POST /family-invitations/{invitation_id}/accept": Rule(set(), {"guardianStatement": get_args(GuardianStatement)[0]}),
+    "POST /family-invitations/{invitation_id}/accept": Rule(
+        set(), {"guardianStatement": GUARDIAN_STATEMENT}
+    ),
     "POST /family-invitations/{invitation_id}/claim": Rule(set()),
     # Programs
     "GET /roster/students/{profile_id}": Rule({"leader"}),
