@@ -1,8 +1,11 @@
 """Drafts the email with which a student introduces themselves."""
 
+from datetime import date
+
 from sqlalchemy.orm import Session
 
 from marquee.catalog.disciplines import get_discipline
+from marquee.core.clock import get_today
 from marquee.models.media import MediaKind
 from marquee.models.outreach import Application
 from marquee.models.profiles import StudentProfile, Track
@@ -11,9 +14,9 @@ from marquee.outreach.schemas import Introduction
 from marquee.outreach.share_links import build_share_url, find_working_link
 from marquee.profiles.view import ProfileView, build_profile_view
 
-# When most NCAA Division I coaches may first answer, two years before graduation.
-DEFAULT_FIRST_REPLY_DATE = "June 15"
-FIRST_REPLY_DATES = {"baseball": "August 1", "softball": "September 1", "lacrosse": "September 1"}
+# The month and day when most NCAA Division I coaches may first answer, two years before graduation.
+DEFAULT_FIRST_REPLY_DAY = (6, 15)
+FIRST_REPLY_DAYS = {"baseball": (8, 1), "softball": (9, 1), "lacrosse": (9, 1)}
 CREATIVE_WORK_NAMES = {
     MediaKind.VIDEO: "videos",
     MediaKind.AUDIO: "recordings",
@@ -22,19 +25,27 @@ CREATIVE_WORK_NAMES = {
 }
 
 
+def describe_first_reply(view: ProfileView) -> str:
+    if view.grad_year is None:
+        return "Most Division I coaches can't answer until after sophomore year."
+    month, day = FIRST_REPLY_DAYS.get(view.discipline, DEFAULT_FIRST_REPLY_DAY)
+    reply_date = date(view.grad_year - 2, month, day)
+    date_text = f"{reply_date:%B} {reply_date.day}, {reply_date.year}"
+    if reply_date <= get_today():
+        return f"Most Division I coaches have been free to answer since {date_text}."
+    return f"Most Division I coaches may answer from {date_text}, so silence until then isn't a no."
+
+
 def build_advice(view: ProfileView) -> str:
     if view.track == Track.CREATIVE:
         return (
             "You can write at any time. Check the school's own audition or portfolio dates first:"
             " many prescreens close around December 1 of senior year."
         )
-    reply_date = FIRST_REPLY_DATES.get(view.discipline, DEFAULT_FIRST_REPLY_DATE)
-    reply_year = f", {view.grad_year - 2}" if view.grad_year else " after sophomore year"
     varies_for = "football and Division II" if view.discipline == "football" else "Division II"
     return (
-        f"You can write at any time. Most Division I coaches may answer from {reply_date}"
-        f"{reply_year}, so silence before then isn't a no. Dates can differ for {varies_for}:"
-        " check the NCAA's calendar."
+        f"You can write at any time. {describe_first_reply(view)} Dates can differ for"
+        f" {varies_for}: check the NCAA's calendar."
     )
 
 

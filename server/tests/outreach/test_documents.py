@@ -77,6 +77,18 @@ def test_advice_names_the_sports_first_reply_date(
     assert expected_date in get_introduction(client, student, application_path)["advice"]
 
 
+@pytest.mark.parametrize(
+    ("grad_year", "expected_phrase"),
+    [(2028, "since June 15, 2026"), (2029, "from June 15, 2027")],
+)
+def test_advice_says_whether_the_first_reply_date_has_passed(
+    client, factory, student, application_path, grad_year, expected_phrase
+):
+    factory.update_row(student.profile, grad_year=grad_year)
+
+    assert expected_phrase in get_introduction(client, student, application_path)["advice"]
+
+
 def test_painter_is_introduced_with_a_portfolio(
     client, factory, student, application_path, share_url
 ):
