@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 
+import { FamilySync } from '@/components/families/FamilySync';
 import { LiveQuerySync } from '@/components/messaging/LiveQuerySync';
 import { TrackerSync } from '@/components/tracker/TrackerSync';
 import { useCurrentUser } from '@/contexts/CurrentUserContext';
@@ -22,6 +23,7 @@ export function SignedInServices({ children }: PropsWithChildren) {
           <MessageOutboxProvider>{children}</MessageOutboxProvider>
           <LiveQuerySync />
           {isFamilyRole(role) && <TrackerSync />}
+          {isFamilyRole(role) && <FamilySync />}
         </UploadQueueProvider>
       </TaskQueueProvider>
     </LiveUpdatesProvider>

@@ -8,7 +8,7 @@ import type { FeatureParamList } from './routes';
 export type TabParamList = {
   Home: undefined;
   Profile: undefined;
-  Tracker: TrackerParams;
+  Tracker: TrackerParams | undefined;
   Inbox: undefined;
   Discover: undefined;
   Saved: undefined;

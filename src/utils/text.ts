@@ -3,6 +3,10 @@ export function joinDetails(...parts: (string | number | false | null | undefine
   return parts.filter(Boolean).join(' · ');
 }
 
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 function splitWords(name: string): string[] {
   return name.trim().split(/\s+/);
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-type TextSchema = z.ZodString | { unwrap(): TextSchema };
+type TextSchema = { maxLength: number | null } | { unwrap(): TextSchema };
 
 /** The `maxLength` of a generated string schema, which may be optional, nullable or defaulted. */
 export function getMaxLength(schema: TextSchema): number | undefined {

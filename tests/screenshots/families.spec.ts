@@ -58,10 +58,38 @@ test('accepting an invitation', async ({ app, capture }) => {
   await capture('link-expired');
 });
 
+test('a child with a parent', async ({ app, capture }) => {
+  const child = await createChild();
+  await createLinkedParent(child);
+  await app.open(child);
+  await expect(app.getText('Up next')).toBeVisible();
+  await capture('child-home');
+  await app.navigate('Visibility');
+  await capture('child-visibility');
+  await app.navigate('LinkedParents');
+  await capture('child-linked-parents');
+});
+
 test('adding a student', async ({ app, capture }) => {
   await app.open(await createParent());
   await expect(app.getText('Start a new profile')).toBeVisible();
   await capture('add-student', { small: true, tall: true });
+
+  await app.fillField('Student’s name', 'Noor Morgan');
+  await app.press('Creative', 'radio');
+  await app.press('Create profile');
+  await capture('add-student-invalid');
+
+  await app.selectOption('Discipline', 'Dance');
+  await app.selectOption('Grad year', String(new Date().getFullYear() + 3));
+  await app.pickDate('Birth date', getBirthDate(15));
+  await app.press(/parent or legal guardian/, 'checkbox');
+  await app.press('Create profile');
+  await app.openTab('Settings');
+  await app.press('Linked parents');
+  await capture('linked-parents-unclaimed');
+  await app.press('Invite your student');
+  await capture('invite-student-sheet');
 });
 
 test('a parent’s students', async ({ app, capture }) => {
@@ -87,6 +115,10 @@ test('a student’s parents', async ({ app, capture }) => {
   await expect(app.getText('Your parents')).toBeVisible();
   await capture('linked-parents', { small: true });
 
+  await app.press(`Options for ${LONG_EMAIL}`);
+  await capture('invitation-options');
+  await app.press('Close');
+
   await app.press(`Options for ${LONG_NAME}`);
   await app.press('Report a wrong link');
   await capture('report-sheet', { small: true });
@@ -107,4 +139,12 @@ test('linked parents without data', async ({ app, capture }) => {
 
   await app.setOnline(false);
   await capture('linked-parents-offline');
+});
+
+test('linked parents after an error', async ({ app, capture }) => {
+  await app.failRequests(/\/family$/);
+  await app.open(getDemoAccount('student'));
+  await app.navigate('LinkedParents');
+  await expect(app.getText('That didn’t load')).toBeVisible();
+  await capture('linked-parents-error');
 });

@@ -45,6 +45,13 @@ test('library', async ({ app, capture }) => {
 
   await app.press('Options for Game day');
   await capture('options');
+  await app.press('Rename');
+  await capture('rename');
+  await app.press('Close');
+
+  await app.press('Options for Game day');
+  await app.press('Delete');
+  await capture('delete-dialog');
 });
 
 test('uploads', async ({ app, capture }) => {
@@ -60,7 +67,11 @@ test('uploads', async ({ app, capture }) => {
   await pickFile(app, `${LONG_TITLE}.mov`, 'video/quicktime', 12);
   await app.press(/^Upload$/);
   await expect(app.getText('of 12 MB')).toBeVisible();
+  await expect(app.getText('didn’t upload')).toBeHidden({ timeout: 10_000 });
   await capture('uploads', { tall: true });
+
+  await app.setOnline(false);
+  await capture('uploads-offline');
 });
 
 test('processing and failed items', async ({ app, capture }) => {
@@ -111,6 +122,8 @@ test('offline', async ({ app, capture }) => {
   await app.setOnline(false);
   await expect(app.getText('Uploads and changes need a connection')).toBeVisible();
   await capture('offline');
+  await app.press('Add media');
+  await capture('add-offline');
 });
 
 for (const kind of ['video', 'audio'] as const) {
@@ -125,6 +138,13 @@ test('image viewer', async ({ app, capture, page }) => {
   await openViewer(app, getDemoAccount('student'), 'image');
   await expect(page.getByRole('img', { name: 'Game day' })).toBeVisible();
   await capture('viewer-image');
+});
+
+test('viewer after an error', async ({ app, capture }) => {
+  await app.failRequests(/\/stream$/);
+  await openViewer(app, getDemoAccount('student'), 'image');
+  await expect(app.getText('That didn’t open')).toBeVisible();
+  await capture('viewer-error');
 });
 
 test('document viewer', async ({ app, capture }) => {

@@ -1,5 +1,6 @@
 import { getOutreach } from '@/api/generated';
 import type { PreviewApp } from '@tests/e2e/support/PreviewApp';
+import { buildApplication } from '@tests/support/factories/outreach';
 import {
   createStudent,
   getDemoAccount,
@@ -24,10 +25,14 @@ test('a season in progress', async ({ app, capture }) => {
 
   await app.press(/^Ms. Alvarez/);
   await capture('recommendation-sheet');
-  await app.press('Save');
+  await app.press('Close');
 
   await app.press(/^Lakeview College · /);
   await capture('application', { small: true, tall: true });
+
+  await app.press('Turn off link');
+  await capture('revoke-link-dialog');
+  await app.press('Cancel');
 
   await app.press('Write an introduction');
   await expect(app.getText('When to write')).toBeVisible();
@@ -35,6 +40,10 @@ test('a season in progress', async ({ app, capture }) => {
 
   await app.navigate('Tabs', { screen: 'Home' });
   await capture('home-views', { tall: true });
+  await app.press('See all viewers');
+  await capture('viewers-sheet');
+  await app.press('Close');
+
   await app.setOnline(false);
   await app.openTab('Tracker');
   await capture('applications-offline');
@@ -60,6 +69,16 @@ test('a new list and long names', async ({ app, capture }) => {
 
   await app.press('Add a deadline');
   await capture('deadline-sheet');
+  await app.press('Close');
+
+  await app.stallRequests(/\/introduction$/);
+  await app.press('Write an introduction');
+  await capture('introduction-loading');
+  await app.setOnline(false);
+  await capture('introduction-offline');
+
+  await app.navigate('Application', { applicationId: buildApplication().id });
+  await capture('application-missing');
 });
 
 test('loading', async ({ app, capture }) => {

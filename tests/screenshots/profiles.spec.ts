@@ -1,3 +1,4 @@
+import { getProfile, updateBioSection } from '@/api/generated';
 import { createStudent, getDemoAccount } from '@tests/support/realServer/accounts';
 
 import { expect, test } from './fixtures';
@@ -63,6 +64,10 @@ test('consent under 13', async ({ app, capture }) => {
   await app.openTab('Profile');
   await app.press(/^Leo Torres$/, 'tab');
   await capture('profile-parent');
+  await app.press(/Basics/);
+  await app.press(/^Born /);
+  await capture('birth-date-sheet');
+  await app.press('Close');
   await app.navigate('Visibility');
   await app.press('Verified recruiters', 'radio');
   await capture('visibility-consent', { small: true });
@@ -97,6 +102,41 @@ test('new profile with a long name', async ({ app, capture }) => {
   await capture('basics-invalid');
 });
 
+test('sheets and pickers', async ({ app, capture }) => {
+  await app.open(await createStudent());
+  await app.press('Add Award');
+  await capture('award-new');
+  await app.press('Close');
+
+  await app.navigate('ProfileSection', { section: 'schedule' });
+  await app.press('Add event');
+  await app.press(/^Save$/);
+  await capture('event-new-invalid', { small: true });
+  await app.press('Close');
+
+  await app.navigate('ProfileSection', { section: 'basics' });
+  await app.press(/^Other$/);
+  await capture('position-new');
+  await app.press('Close');
+  await app.press(/^Sport or discipline/);
+  await capture('discipline-picker', { small: true });
+});
+
+test('a conflicting save', async ({ app, capture }) => {
+  const student = await createStudent();
+  const path = { profile_id: student.profileId };
+  await app.open(student);
+  await app.press('Add Bio');
+  await app.fillField('Your story', 'I play in goal and love penalty shootouts.');
+  const { data: profile } = await getProfile({ client: student.client, path });
+  const body = { bio: 'Written on another phone.', version: profile.sections.bio.version };
+  await updateBioSection({ client: student.client, path, body });
+
+  await app.press(/^Save$/);
+  await expect(app.getText('Use theirs')).toBeVisible();
+  await capture('bio-conflict', { small: true });
+});
+
 test('loading', async ({ app, capture }) => {
   await app.stallRequests(PROFILE_PATH);
   await app.open(getDemoAccount('student'));
@@ -104,6 +144,8 @@ test('loading', async ({ app, capture }) => {
   await capture('profile-loading');
   await app.press('Preview');
   await capture('preview-loading');
+  await app.navigate('ProfileSection', { section: 'basics' });
+  await capture('section-loading');
 });
 
 test('error', async ({ app, capture }) => {

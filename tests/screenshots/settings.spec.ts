@@ -60,6 +60,15 @@ test('deletion and sign-out', async ({ app, capture }) => {
   await capture('sign-out');
   await app.press('Cancel');
 
+  await app.press(/^Account$/);
+  await app.press(/Name/);
+  await capture('name-sheet');
+  await app.press('Close');
+  await app.press('Back');
+
+  await app.press('Delete Maya’s profile');
+  await capture('delete-student');
+
   await app.navigate('DeleteAccount');
   await capture('delete-account', { small: true });
 });

@@ -31,6 +31,26 @@ test('parent', async ({ app, capture }) => {
   await capture('tracker-middle-school');
 });
 
+test('a sibling who was never opened, offline', async ({ app, capture, page }) => {
+  await app.open(getDemoAccount('parent'));
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Backstroke'));
+  await app.setOnline(false);
+  await app.press(/Leo/, 'tab');
+  await expect(app.getText('Up next')).toBeVisible();
+  await capture('home-sibling-offline');
+  await app.openTab('Profile');
+  await capture('profile-sibling-offline');
+});
+
+test('offline before the first load', async ({ app, capture }) => {
+  await app.stallRequests(/^\/(tasks|profiles)/);
+  await app.open(getDemoAccount('student'));
+  await app.setOnline(false);
+  await capture('home-offline-uncached');
+  await app.openTab('Tracker');
+  await capture('tracker-offline-uncached');
+});
+
 test('custom tasks and long names', async ({ app, capture }) => {
   const student = await createStudent({ displayName: 'Maximiliana-Josephine Featherstonehaugh' });
   const body = { title: LONG_TITLE, dueDate: '2020-05-01', notes: 'She is in room 214.' };
@@ -44,11 +64,18 @@ test('custom tasks and long names', async ({ app, capture }) => {
   await capture('task-custom', { small: true });
   await app.press('Save changes');
   await expect(app.getText('Task saved.')).toBeVisible();
+  await expect(app.getText('Task saved.')).toBeHidden();
+  await app.press('Delete task');
+  await capture('task-delete-dialog');
+  await app.press('Cancel');
 
   await app.navigate('Tabs', { screen: 'Tracker' });
   await app.press('Add a task');
   await app.press('Add task');
   await capture('new-task', { small: true });
+  await app.fillField('Task', 'Order a transcript');
+  await app.press('Close');
+  await capture('discard-dialog');
 });
 
 test('offline', async ({ app, capture }) => {

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 
-import { Avatar, Card, Icon, Text } from '@/components/ui';
+import { Avatar, LinkCard, Text } from '@/components/ui';
 import { useCurrentUser } from '@/contexts/CurrentUserContext';
 import { useReceivedInvitations } from '@/hooks/families/useReceivedInvitations';
 
@@ -16,22 +15,17 @@ export function FamilyInvitationsCard() {
   });
 
   return invitations?.map((invitation) => (
-    <Card
+    <LinkCard
       key={invitation.id}
       isFeatured
       isCompact
+      leading={<Avatar name={invitation.invitingParentName ?? invitation.studentFirstName} />}
+      title={describeInvitation(invitation)}
       onPress={() => navigation.navigate('ReviewInvitation', { invitation })}
     >
-      <View className="flex-row items-center gap-3">
-        <Avatar name={invitation.invitingParentName ?? invitation.studentFirstName} />
-        <View className="flex-1">
-          <Text variant="bodyStrong">{describeInvitation(invitation)}</Text>
-          <Text variant="captionStrong" color="accentText">
-            Review invitation
-          </Text>
-        </View>
-        <Icon name="chevron-forward" size={18} color="iconMuted" />
-      </View>
-    </Card>
+      <Text variant="captionStrong" color="accentText">
+        Review invitation
+      </Text>
+    </LinkCard>
   ));
 }

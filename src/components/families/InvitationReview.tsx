@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 
 import { getErrorCodeMessage } from '@/api/errors';
 import type { ReceivedFamilyInvitation } from '@/api/generated';
-import { Banner, Button, ErrorBanner, useConfirm, useToast } from '@/components/ui';
+import { Banner, Button, ErrorBanner } from '@/components/ui';
 import { useCurrentUser } from '@/contexts/CurrentUserContext';
 import { useOpenLinkedStudent } from '@/hooks/families/useOpenLinkedStudent';
 import { useInvitationAnswers } from '@/hooks/families/useReceivedInvitations';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { formatShortDate } from '@/utils/dates';
 
 import { FamilyHero } from './FamilyHero';
@@ -71,25 +72,22 @@ function ClaimButton({ invitationId }: { invitationId: string }) {
 
 function DeclineButton({ invitationId }: { invitationId: string }) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const toast = useToast();
+  const runConfirmedAction = useConfirmedAction();
   const { decline } = useInvitationAnswers();
 
   async function confirmDecline() {
-    const isConfirmed = await confirm({
-      title: 'Decline this invitation?',
-      message: 'Its link and code will stop working. They can always send you a new one.',
-      confirmLabel: 'Decline invitation',
-      isDestructive: true,
+    const isDeclined = await runConfirmedAction({
+      prompt: {
+        title: 'Decline this invitation?',
+        message: 'Its link and code will stop working. They can always send you a new one.',
+        confirmLabel: 'Decline invitation',
+        isDestructive: true,
+      },
+      perform: () => decline.mutateAsync({ path: { invitation_id: invitationId } }),
+      successMessage: 'Invitation declined.',
     });
-    if (!isConfirmed) return;
-    decline.mutate(
-      { path: { invitation_id: invitationId } },
-      { onSuccess: () => navigation.goBack(), onError: toast.showError },
-    );
+    if (isDeclined && navigation.isFocused()) navigation.goBack();
   }
 
-  return (
-    <Button label="Decline" variant="text" isLoading={decline.isPending} onPress={confirmDecline} />
-  );
+  return <Button label="Decline" variant="text" onPress={confirmDecline} />;
 }

@@ -1,4 +1,4 @@
-import { FormTextField } from '@/components/ui';
+import { EmailField } from '@/components/auth/EmailField';
 
 interface InviteeEmailFieldProps {
   label: string;
@@ -8,16 +8,10 @@ interface InviteeEmailFieldProps {
 /** Autofill is off because it would suggest the sender's own address. */
 export function InviteeEmailField({ label, onSubmit }: InviteeEmailFieldProps) {
   return (
-    <FormTextField
-      name="email"
+    <EmailField
       label={label}
-      icon="mail-outline"
       placeholder="name@example.com"
-      inputMode="email"
-      autoCapitalize="none"
       autoComplete="off"
-      autoCorrect={false}
-      enterKeyHint="send"
       onSubmitEditing={() => onSubmit()}
     />
   );

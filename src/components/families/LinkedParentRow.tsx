@@ -4,16 +4,9 @@ import { useState } from 'react';
 import { getErrorCodeMessage } from '@/api/errors';
 import type { Family, LinkedParent, ManagedStudent } from '@/api/generated';
 import { ReportSheet } from '@/components/moderation/ReportSheet';
-import {
-  ActionSheet,
-  Avatar,
-  IconButton,
-  ListRow,
-  useConfirm,
-  useToast,
-  type SheetAction,
-} from '@/components/ui';
+import { ActionSheet, Avatar, IconButton, ListRow, type SheetAction } from '@/components/ui';
 import { useUnlinkParent } from '@/hooks/families/useFamily';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { formatShortDate } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 
@@ -28,16 +21,18 @@ interface LinkedParentRowProps {
 export function LinkedParentRow({ parent, student, family }: LinkedParentRowProps) {
   const [openSheet, setOpenSheet] = useState<'menu' | 'report' | null>(null);
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const toast = useToast();
+  const runConfirmedAction = useConfirmedAction();
   const unlinkParent = useUnlinkParent(student.profileId, {
     // The screen would otherwise switch to another student's parents under the reader.
     onUnlinked: () => parent.isCaller && navigation.goBack(),
   });
 
-  async function confirmRemoval() {
-    if (!(await confirm(buildRemovalPrompt(parent, student, family)))) return;
-    unlinkParent.mutate(parent.linkId, { onError: toast.showError });
+  function confirmRemoval() {
+    return runConfirmedAction({
+      prompt: buildRemovalPrompt(parent, student, family),
+      perform: () => unlinkParent.mutateAsync(parent.linkId),
+      successMessage: parent.isCaller ? 'You left the profile.' : 'Parent removed.',
+    });
   }
 
   const actions: SheetAction[] = [];

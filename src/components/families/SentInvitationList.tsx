@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
 import type { SentFamilyInvitation } from '@/api/generated';
-import { ActionSheet, IconButton, ListCard, ListRow, useConfirm, useToast } from '@/components/ui';
+import { ActionSheet, IconButton, ListCard, ListRow, useToast } from '@/components/ui';
 import { useSendInvitation, useWithdrawInvitation } from '@/hooks/families/useFamily';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { formatShortDate } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 
@@ -35,7 +36,7 @@ interface SentInvitationRowProps {
 
 function SentInvitationRow({ profileId, invitation }: SentInvitationRowProps) {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const confirm = useConfirm();
+  const runConfirmedAction = useConfirmedAction();
   const toast = useToast();
   const sendInvitation = useSendInvitation(profileId);
   const withdrawInvitation = useWithdrawInvitation(profileId);
@@ -47,14 +48,17 @@ function SentInvitationRow({ profileId, invitation }: SentInvitationRowProps) {
     });
   }
 
-  async function confirmWithdrawal() {
-    const isConfirmed = await confirm({
-      title: 'Withdraw this invitation?',
-      message: `The link and code sent to ${invitation.email} will stop working.`,
-      confirmLabel: 'Withdraw',
-      isDestructive: true,
+  function confirmWithdrawal() {
+    return runConfirmedAction({
+      prompt: {
+        title: 'Withdraw this invitation?',
+        message: `The link and code sent to ${invitation.email} will stop working.`,
+        confirmLabel: 'Withdraw',
+        isDestructive: true,
+      },
+      perform: () => withdrawInvitation.mutateAsync(invitation.id),
+      successMessage: 'Invitation withdrawn.',
     });
-    if (isConfirmed) withdrawInvitation.mutate(invitation.id, { onError: toast.showError });
   }
 
   return (

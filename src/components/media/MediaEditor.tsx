@@ -1,4 +1,5 @@
 import type { Limits, MediaLibrary } from '@/api/generated';
+import { ViewOnlyBanner } from '@/components/families/ViewOnlyBanner';
 import { FilmLinksCard } from '@/components/profiles/FilmLinksCard';
 import { GuidedPromptCard } from '@/components/profiles/GuidedPromptCard';
 import { Card, EmptyState, IconButton, Screen, Text } from '@/components/ui';
@@ -42,6 +43,7 @@ export function MediaEditor({ profileId, canEdit, library, limits, onRefresh }: 
       offlineMessage="You’re offline. Uploads and changes need a connection."
       onRefresh={onRefresh}
     >
+      <ViewOnlyBanner />
       <GuidedPromptCard profileId={profileId} section="media" />
       {itemCount === 0 ? (
         <Card>
@@ -61,7 +63,6 @@ export function MediaEditor({ profileId, canEdit, library, limits, onRefresh }: 
             items={items}
             uploads={uploads}
             limits={limits}
-            canEdit={canEdit}
             onRetry={addMedia.start}
           />
           <Text variant="caption" color="textMuted" align="center">

@@ -17,7 +17,7 @@ interface MediaItemRowProps {
   item: MediaResponse;
   limits: Limits;
   isProfilePhoto: boolean;
-  /** Both are absent for a parent who may only view. */
+  /** Both are absent offline, and for a view-only parent. */
   onShowOptions?: (item: MediaResponse) => void;
   onRetry?: (item: MediaResponse) => void;
 }

@@ -2,6 +2,9 @@ import { useState } from 'react';
 
 import type { Limits, MediaLibrary, MediaResponse } from '@/api/generated';
 import { ListCard } from '@/components/ui';
+import { useSelectedStudent } from '@/contexts/SelectedStudentContext';
+import { useCanChangeStudent } from '@/hooks/families/useCanChangeStudent';
+import { useMediaMutations } from '@/hooks/media/useMediaMutations';
 import { isShownAsFeatured } from '@/services/media/mediaOrder';
 import type { Upload } from '@/services/media/uploadQueue';
 
@@ -17,14 +20,15 @@ interface MediaListProps {
   items: MediaResponse[];
   uploads: Upload[];
   limits: Limits;
-  canEdit: boolean;
   onRetry: (item: MediaResponse) => void;
 }
 
-export function MediaList({ library, items, uploads, limits, canEdit, onRetry }: MediaListProps) {
+export function MediaList({ library, items, uploads, limits, onRetry }: MediaListProps) {
+  const { updateMedia } = useMediaMutations(useSelectedStudent().profileId);
+  const canChange = useCanChangeStudent();
   const [optionsItem, setOptionsItem] = useState<MediaResponse | null>(null);
   const [renamedItem, setRenamedItem] = useState<MediaResponse | null>(null);
-  const showOptions = canEdit ? setOptionsItem : undefined;
+  const showOptions = canChange ? setOptionsItem : undefined;
   const otherItems = items.filter((item) => !isShownAsFeatured(item));
 
   return (
@@ -44,7 +48,7 @@ export function MediaList({ library, items, uploads, limits, canEdit, onRetry }:
               limits={limits}
               isProfilePhoto={item.id === library.photoMediaId}
               onShowOptions={showOptions}
-              onRetry={canEdit && item.status === 'failed' ? onRetry : undefined}
+              onRetry={canChange && item.status === 'failed' ? onRetry : undefined}
             />
           ))}
         </ListCard>
@@ -57,7 +61,15 @@ export function MediaList({ library, items, uploads, limits, canEdit, onRetry }:
           onClose={() => setOptionsItem(null)}
         />
       )}
-      {renamedItem && <RenameMediaSheet item={renamedItem} onClose={() => setRenamedItem(null)} />}
+      {renamedItem && (
+        <RenameMediaSheet
+          initialTitle={renamedItem.title}
+          onRename={(title) =>
+            updateMedia.mutateAsync({ path: { media_id: renamedItem.id }, body: { title } })
+          }
+          onClose={() => setRenamedItem(null)}
+        />
+      )}
     </>
   );
 }

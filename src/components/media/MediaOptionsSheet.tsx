@@ -1,6 +1,7 @@
 import type { MediaLibrary, MediaResponse } from '@/api/generated';
-import { ActionSheet, useConfirm, useToast, type SheetAction } from '@/components/ui';
+import { ActionSheet, useToast, type SheetAction } from '@/components/ui';
 import { useMediaMutations } from '@/hooks/media/useMediaMutations';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { getOrderAfterMove } from '@/services/media/mediaOrder';
 import { playSuccessHaptic } from '@/utils/haptics';
 
@@ -20,7 +21,7 @@ export function MediaOptionsSheet({ item, library, onRename, onClose }: MediaOpt
   const { updateMedia, deleteMedia, reorderMedia, setProfilePhoto } = useMediaMutations(
     item.profileId,
   );
-  const confirm = useConfirm();
+  const runConfirmedAction = useConfirmedAction();
   const toast = useToast();
   const itemPath = { media_id: item.id };
   const profilePath = { profile_id: item.profileId };
@@ -31,14 +32,17 @@ export function MediaOptionsSheet({ item, library, onRename, onClose }: MediaOpt
     change.then(playSuccessHaptic, toast.showError);
   }
 
-  async function confirmDeletion() {
-    const isConfirmed = await confirm({
-      title: `Delete “${item.title}”?`,
-      message: 'It leaves the profile right away. This can’t be undone.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
+  function confirmDeletion() {
+    return runConfirmedAction({
+      prompt: {
+        title: `Delete “${item.title}”?`,
+        message: 'It leaves the profile right away. This can’t be undone.',
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      },
+      perform: () => deleteMedia.mutateAsync({ path: itemPath }),
+      successMessage: 'Deleted.',
     });
-    if (isConfirmed) reportOutcome(deleteMedia.mutateAsync({ path: itemPath }));
   }
 
   const featureAction: SheetAction = {

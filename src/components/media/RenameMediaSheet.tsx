@@ -1,21 +1,24 @@
 import { z } from 'zod';
 
-import type { MediaResponse } from '@/api/generated';
 import { FormSheet, FormTextField } from '@/components/ui';
-import { useMediaMutations } from '@/hooks/media/useMediaMutations';
 import { useZodForm } from '@/hooks/useZodForm';
 
 import { MAX_TITLE_LENGTH, titleSchema } from './mediaDetailsSchema';
 
 const renameSchema = z.object({ title: titleSchema });
 
-export function RenameMediaSheet({ item, onClose }: { item: MediaResponse; onClose: () => void }) {
-  const { updateMedia } = useMediaMutations(item.profileId);
+interface RenameMediaSheetProps {
+  initialTitle: string;
+  onRename: (title: string) => unknown;
+  onClose: () => void;
+}
+
+export function RenameMediaSheet({ initialTitle, onRename, onClose }: RenameMediaSheetProps) {
   const form = useZodForm({
     schema: renameSchema,
-    initialValues: { title: item.title },
-    async onSubmit(body) {
-      await updateMedia.mutateAsync({ path: { media_id: item.id }, body });
+    initialValues: { title: initialTitle },
+    async onSubmit({ title }) {
+      await onRename(title);
       onClose();
     },
   });

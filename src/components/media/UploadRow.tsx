@@ -1,7 +1,8 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 
 import { GradientTile, IconButton, ProgressBar, Text, useConfirm } from '@/components/ui';
 import { useUploadQueue } from '@/contexts/UploadQueueContext';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Upload } from '@/services/media/uploadQueue';
 import { formatFileSize } from '@/utils/numbers';
 
@@ -9,6 +10,7 @@ import { describeUploadFailure } from './failureMessages';
 import { FailureNotice } from './FailureNotice';
 import { MEDIA_KINDS } from './mediaKinds';
 import { MediaRowLayout, THUMBNAIL_CLASS_NAME } from './MediaRowLayout';
+import { RenameMediaSheet } from './RenameMediaSheet';
 
 /** A file that is still on the phone: waiting, being sent, or failed. */
 export const UploadRow = memo(function UploadRow({ upload }: { upload: Upload }) {
@@ -41,25 +43,54 @@ export const UploadRow = memo(function UploadRow({ upload }: { upload: Upload })
         />
       }
     >
-      {upload.failure ? (
-        <FailureNotice
-          title={upload.title}
-          message={describeUploadFailure(upload.failure)}
-          onRetry={() => queue.retryUpload(upload.id)}
-        />
-      ) : (
-        <>
-          <ProgressBar
-            percent={(upload.sentBytes / upload.sizeBytes) * 100}
-            label={`Uploading ${upload.title}`}
-          />
-          <Text variant="caption" color="textMuted">
-            {upload.status === 'waiting'
-              ? 'Waiting to upload'
-              : `${formatFileSize(upload.sentBytes)} of ${formatFileSize(upload.sizeBytes)}`}
-          </Text>
-        </>
-      )}
+      <UploadStatus upload={upload} />
     </MediaRowLayout>
   );
 });
+
+function UploadStatus({ upload }: { upload: Upload }) {
+  const queue = useUploadQueue();
+  const isOnline = useIsOnline();
+  const [isRenaming, setIsRenaming] = useState(false);
+
+  if (upload.failure && !isOnline) {
+    return (
+      <Text variant="caption" color="warning">
+        You’re offline. It’s saved here, so retry when you’re back.
+      </Text>
+    );
+  }
+  if (upload.failure) {
+    // The server would refuse the same title again.
+    const needsNewTitle = upload.failure === 'contains_contact_details';
+    return (
+      <>
+        <FailureNotice
+          title={upload.title}
+          message={describeUploadFailure(upload.failure)}
+          onRetry={() => (needsNewTitle ? setIsRenaming(true) : queue.retryUpload(upload.id))}
+        />
+        {isRenaming && (
+          <RenameMediaSheet
+            initialTitle={upload.title}
+            onRename={(title) => queue.retryUpload(upload.id, { title })}
+            onClose={() => setIsRenaming(false)}
+          />
+        )}
+      </>
+    );
+  }
+  return (
+    <>
+      <ProgressBar
+        percent={(upload.sentBytes / upload.sizeBytes) * 100}
+        label={`Uploading ${upload.title}`}
+      />
+      <Text variant="caption" color="textMuted">
+        {upload.status === 'waiting'
+          ? 'Waiting to upload'
+          : `${formatFileSize(upload.sentBytes)} of ${formatFileSize(upload.sizeBytes)}`}
+      </Text>
+    </>
+  );
+}

@@ -3,7 +3,15 @@ import type { FormikContextType } from 'formik';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
-import { Button, ErrorBanner, Form, Screen, Text, TextLink } from '@/components/ui';
+import {
+  Button,
+  ErrorBanner,
+  FieldErrorsBanner,
+  Form,
+  Screen,
+  Text,
+  TextLink,
+} from '@/components/ui';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 
 interface OnboardingFormProps<Values> extends PropsWithChildren {
@@ -26,6 +34,7 @@ export function OnboardingForm<Values>(props: OnboardingFormProps<Values>) {
       footer={
         <>
           <ErrorBanner error={form.submitError} />
+          <FieldErrorsBanner form={form} />
           <Button label={submitLabel} isLoading={form.isSubmitting} onPress={form.submitForm} />
         </>
       }

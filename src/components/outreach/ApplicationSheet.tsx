@@ -1,12 +1,12 @@
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 import { z } from 'zod';
 
 import type { ApplicationResponse } from '@/api/generated';
 import { zApplicationDetails } from '@/api/generated/zod.gen';
 import { FormSelectField, FormSheet, FormTextField } from '@/components/ui';
 import { useOutreachMutations } from '@/hooks/outreach/useOutreach';
+import { useSubmissionId } from '@/hooks/useSubmissionId';
 import { useZodForm } from '@/hooks/useZodForm';
+import { getMaxLength } from '@/utils/textSchemas';
 
 import { APPLICATION_STATUS_OPTIONS } from './statuses';
 
@@ -25,31 +25,22 @@ interface ApplicationSheetProps {
   profileId: string;
   /** Omitted when the sheet adds a school. */
   application?: ApplicationResponse;
-  isOpen: boolean;
   onClose: () => void;
   onSaved?: (applicationId: string) => void;
 }
 
+/** Mount it for each edit. It reads `application` once, so a refetch never replaces the draft. */
 export function ApplicationSheet({
   profileId,
   application,
-  isOpen,
   onClose,
   onSaved,
 }: ApplicationSheetProps) {
   const { saveApplication } = useOutreachMutations(profileId);
-  // Kept until the sheet closes, so that a retry after a lost response adds no second school.
-  const [newId, setNewId] = useState(randomUUID);
-  const applicationId = application?.id ?? newId;
-
-  function handleClose() {
-    setNewId(randomUUID());
-    onClose();
-  }
+  const submissionId = useSubmissionId();
 
   const form = useZodForm({
     schema: applicationSchema,
-    enableReinitialize: true,
     initialValues: {
       schoolName: application?.schoolName ?? '',
       status: application?.status ?? 'interested',
@@ -57,19 +48,19 @@ export function ApplicationSheet({
       contactEmail: application?.contactEmail ?? '',
       notes: application?.notes ?? '',
     },
-    async onSubmit(body, { resetForm }) {
+    async onSubmit(body) {
+      const applicationId = application?.id ?? submissionId.getId(body);
       const path = { profile_id: profileId, application_id: applicationId };
       await saveApplication.mutateAsync({ path, body });
-      resetForm();
-      handleClose();
+      onClose();
       onSaved?.(applicationId);
     },
   });
 
   return (
     <FormSheet
-      isOpen={isOpen}
-      onClose={handleClose}
+      isOpen
+      onClose={onClose}
       title={application ? 'Edit school' : 'New school'}
       subtitle="Only your family sees this list."
       form={form}
@@ -80,7 +71,7 @@ export function ApplicationSheet({
         name="schoolName"
         label="School or program"
         autoCapitalize="words"
-        maxLength={schoolName.maxLength ?? undefined}
+        maxLength={getMaxLength(schoolName)}
       />
       <FormSelectField name="status" label="Status" options={APPLICATION_STATUS_OPTIONS} />
       <FormTextField
@@ -88,7 +79,7 @@ export function ApplicationSheet({
         label="Contact person"
         placeholder="Coach Rivera"
         autoCapitalize="words"
-        maxLength={contactName.maxLength ?? undefined}
+        maxLength={getMaxLength(contactName)}
         isOptional
       />
       <FormTextField
@@ -102,7 +93,7 @@ export function ApplicationSheet({
       <FormTextField
         name="notes"
         label="Notes"
-        maxLength={notes.maxLength ?? undefined}
+        maxLength={getMaxLength(notes)}
         multiline
         isOptional
       />

@@ -1,14 +1,23 @@
 import { View } from 'react-native';
 
 import type { ApplicationResponse } from '@/api/generated';
-import { Avatar, Card, StatusTag, Text } from '@/components/ui';
-import { joinDetails } from '@/utils/text';
+import { Avatar, Card, Icon, StatusTag, Text, type IconName } from '@/components/ui';
 
 import { APPLICATION_STATUSES } from './statuses';
 
-export function ApplicationSummary({ application }: { application: ApplicationResponse }) {
-  const contact = joinDetails(application.contactName, application.contactEmail);
+function ContactLine({ icon, text }: { icon: IconName; text: string | null }) {
+  if (!text) return null;
+  return (
+    <View className="flex-row items-center gap-2">
+      <Icon name={icon} size={16} color="accentText" />
+      <Text selectable className="flex-1">
+        {text}
+      </Text>
+    </View>
+  );
+}
 
+export function ApplicationSummary({ application }: { application: ApplicationResponse }) {
   return (
     <Card isFeatured>
       <View className="flex-row items-center gap-3">
@@ -20,7 +29,8 @@ export function ApplicationSummary({ application }: { application: ApplicationRe
           <StatusTag {...APPLICATION_STATUSES[application.status]} />
         </View>
       </View>
-      {contact !== '' && <Text selectable>{contact}</Text>}
+      <ContactLine icon="person" text={application.contactName} />
+      <ContactLine icon="mail" text={application.contactEmail} />
       {application.notes !== '' && <Text color="textMuted">{application.notes}</Text>}
     </Card>
   );

@@ -15,7 +15,10 @@ function ApplicationTotals({ applications }: { applications: ApplicationResponse
   return (
     <KpiRow
       items={[
-        { label: 'Schools', value: String(applications.length) },
+        {
+          label: applications.length === 1 ? 'School' : 'Schools',
+          value: String(applications.length),
+        },
         {
           label: 'In progress',
           value: String(countWithStatus('contacted', 'applied', 'audition_or_visit')),
@@ -29,7 +32,7 @@ function ApplicationTotals({ applications }: { applications: ApplicationResponse
 
 /** `onAddApplication` is omitted while nothing can be added. */
 export function ApplicationsPanel({ onAddApplication }: { onAddApplication?: () => void }) {
-  const { profileId } = useSelectedStudent();
+  const { profileId, canEdit } = useSelectedStudent();
   const query = useOutreach(profileId);
 
   return (
@@ -51,7 +54,7 @@ export function ApplicationsPanel({ onAddApplication }: { onAddApplication?: () 
               <EmptyState
                 isCompact
                 icon="school"
-                title="Start your school list"
+                title={canEdit ? 'Start your school list' : 'No schools yet'}
                 message="Keep each school’s contact, deadlines and notes together, and send an introduction."
                 actionLabel={onAddApplication && 'Add your first school'}
                 onAction={onAddApplication}

@@ -1,11 +1,10 @@
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 import { z } from 'zod';
 
 import type { ApplicationResponse } from '@/api/generated';
 import { MAX_TITLE_LENGTH } from '@/components/tracker/taskForm';
 import { FormDateField, FormSheet, FormTextField } from '@/components/ui';
 import { useOutreachMutations } from '@/hooks/outreach/useOutreach';
+import { useSubmissionId } from '@/hooks/useSubmissionId';
 import { useZodForm } from '@/hooks/useZodForm';
 
 const deadlineSchema = z.object({
@@ -16,35 +15,30 @@ const deadlineSchema = z.object({
 interface DeadlineSheetProps {
   profileId: string;
   application: ApplicationResponse;
-  isOpen: boolean;
   onClose: () => void;
 }
 
-export function DeadlineSheet({ profileId, application, isOpen, onClose }: DeadlineSheetProps) {
+export function DeadlineSheet({ profileId, application, onClose }: DeadlineSheetProps) {
   const { createDeadline } = useOutreachMutations(profileId);
-  const [taskId, setTaskId] = useState(randomUUID);
-
-  function handleClose() {
-    setTaskId(randomUUID());
-    onClose();
-  }
+  const submissionId = useSubmissionId();
 
   const form = useZodForm({
     schema: deadlineSchema,
-    enableReinitialize: true,
     initialValues: { title: `${application.schoolName}: application`, dueDate: null },
-    async onSubmit(values, { resetForm }) {
+    async onSubmit(values) {
       const path = { profile_id: profileId, application_id: application.id };
-      await createDeadline.mutateAsync({ path, body: { ...values, id: taskId } });
-      resetForm();
-      handleClose();
+      await createDeadline.mutateAsync({
+        path,
+        body: { ...values, id: submissionId.getId(values) },
+      });
+      onClose();
     },
   });
 
   return (
     <FormSheet
-      isOpen={isOpen}
-      onClose={handleClose}
+      isOpen
+      onClose={onClose}
       title="New deadline"
       subtitle="It joins your tasks and your weekly reminder."
       form={form}

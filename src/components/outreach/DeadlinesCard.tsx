@@ -2,20 +2,21 @@ import { useState } from 'react';
 
 import type { ApplicationResponse } from '@/api/generated';
 import { TaskRow } from '@/components/tracker/TaskRow';
-import { capitalizeText, describeTaskTiming } from '@/components/tracker/taskTiming';
-import { useCheckTask } from '@/components/tracker/useCheckTask';
+import { describeTaskTiming } from '@/components/tracker/taskTiming';
 import { ListCard, TextLink } from '@/components/ui';
 import { useSelectedStudent } from '@/contexts/SelectedStudentContext';
-import { useCanChangeOutreach } from '@/hooks/outreach/useCanChangeOutreach';
+import { useCanChangeStudent } from '@/hooks/families/useCanChangeStudent';
+import { useCheckTask } from '@/hooks/tracker/useCheckTask';
 import { useForegroundTime } from '@/hooks/tracker/useForegroundTime';
 import { useTasks } from '@/hooks/tracker/useTasks';
 import { isDone } from '@/services/tracker/taskLists';
+import { capitalizeText } from '@/utils/text';
 
 import { DeadlineSheet } from './DeadlineSheet';
 
 export function DeadlinesCard({ application }: { application: ApplicationResponse }) {
   const { profileId, canEdit } = useSelectedStudent();
-  const canChange = useCanChangeOutreach();
+  const canChange = useCanChangeStudent();
   const { tasks } = useTasks(profileId);
   const checkTask = useCheckTask(profileId);
   const now = useForegroundTime();
@@ -25,7 +26,7 @@ export function DeadlinesCard({ application }: { application: ApplicationRespons
   const isClosed = application.status === 'closed';
   const emptyText = isClosed
     ? 'Open deadlines are paused while this one is closed.'
-    : 'Add a date and it shows up on Home.';
+    : 'None yet. Deadlines also show up on Home.';
 
   return (
     <>
@@ -59,12 +60,13 @@ export function DeadlinesCard({ application }: { application: ApplicationRespons
           );
         })}
       </ListCard>
-      <DeadlineSheet
-        profileId={profileId}
-        application={application}
-        isOpen={isAdding}
-        onClose={() => setIsAdding(false)}
-      />
+      {isAdding && (
+        <DeadlineSheet
+          profileId={profileId}
+          application={application}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,9 +1,9 @@
-import { setStringAsync } from 'expo-clipboard';
-import * as Linking from 'expo-linking';
 import { View } from 'react-native';
 
 import type { Introduction } from '@/api/generated';
-import { Banner, Button, Card, Divider, Text, useToast } from '@/components/ui';
+import { Banner, Button, Card, Divider, Text } from '@/components/ui';
+import { useCopyText } from '@/hooks/useCopyText';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
 
 function buildMailtoUrl({ recipient, subject, body }: Introduction): string {
   const address = encodeURIComponent(recipient ?? '').replace('%40', '@');
@@ -36,23 +36,18 @@ export function IntroductionDraft({ introduction }: { introduction: Introduction
 }
 
 export function IntroductionActions({ introduction }: { introduction: Introduction }) {
-  const toast = useToast();
-
-  async function copyDraft() {
-    await setStringAsync(introduction.body);
-    toast.showSuccess('Draft copied.');
-  }
-
-  function openMailApp() {
-    return Linking.openURL(buildMailtoUrl(introduction)).catch(() =>
-      toast.showError('No mail app opened. Copy the draft instead.'),
-    );
-  }
+  const copyDraft = useCopyText('Draft copied.');
+  const openMailApp = useOpenUrl('No mail app opened. Copy the draft instead.');
 
   return (
     <View className="flex-row gap-2">
-      <Button label="Copy" variant="secondary" onPress={copyDraft} />
-      <Button className="flex-1" label="Edit and send" icon="mail" onPress={openMailApp} />
+      <Button label="Copy" variant="secondary" onPress={() => copyDraft(introduction.body)} />
+      <Button
+        className="flex-1"
+        label="Edit and send"
+        icon="mail"
+        onPress={() => openMailApp(buildMailtoUrl(introduction))}
+      />
     </View>
   );
 }

@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-import type { ApplicationResponse, RecommendationResponse } from '@/api/generated';
+import type {
+  ApplicationResponse,
+  RecommendationDetails,
+  RecommendationResponse,
+} from '@/api/generated';
 import { zRecommendationDetails } from '@/api/generated/zod.gen';
 import {
   Button,
@@ -9,11 +13,12 @@ import {
   FormSelectField,
   FormSheet,
   FormTextField,
-  useConfirm,
-  useToast,
 } from '@/components/ui';
 import { useOutreachMutations } from '@/hooks/outreach/useOutreach';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
+import { useSubmissionId } from '@/hooks/useSubmissionId';
 import { useZodForm } from '@/hooks/useZodForm';
+import { getMaxLength } from '@/utils/textSchemas';
 
 import { RECOMMENDATION_STATUS_OPTIONS } from './statuses';
 
@@ -23,54 +28,62 @@ const recommendationSchema = zRecommendationDetails.extend({
   recommenderName: z.string().trim().min(1, 'Enter who you asked.'),
 });
 
+const EMPTY_RECOMMENDATION: RecommendationDetails = {
+  recommenderName: '',
+  recommenderRole: '',
+  dueDate: null,
+  status: 'requested',
+  applicationIds: [],
+};
+
 interface RecommendationSheetProps {
   profileId: string;
-  recommendation: RecommendationResponse;
-  isNew: boolean;
+  /** Null adds a recommendation. */
+  recommendation: RecommendationResponse | null;
   applications: ApplicationResponse[];
-  isOpen: boolean;
   onClose: () => void;
 }
 
 export function RecommendationSheet({
   profileId,
   recommendation,
-  isNew,
   applications,
-  isOpen,
   onClose,
 }: RecommendationSheetProps) {
   const { saveRecommendation, deleteRecommendation } = useOutreachMutations(profileId);
-  const confirm = useConfirm();
-  const toast = useToast();
-  const path = { profile_id: profileId, recommendation_id: recommendation.id };
+  const submissionId = useSubmissionId();
+  const runConfirmedAction = useConfirmedAction();
+  const buildPath = (id: string) => ({ profile_id: profileId, recommendation_id: id });
 
   const form = useZodForm({
     schema: recommendationSchema,
-    enableReinitialize: true,
-    initialValues: recommendation,
+    initialValues: recommendation ?? EMPTY_RECOMMENDATION,
     async onSubmit(body) {
+      const path = buildPath(recommendation?.id ?? submissionId.getId(body));
       await saveRecommendation.mutateAsync({ path, body });
       onClose();
     },
   });
 
-  async function removeRecommendation() {
-    const isConfirmed = await confirm({
-      title: `Remove ${recommendation.recommenderName}?`,
-      message: 'This only changes your list. They won’t be told.',
-      confirmLabel: 'Remove',
-      isDestructive: true,
+  async function removeRecommendation({ id, recommenderName: name }: RecommendationResponse) {
+    const isRemoved = await runConfirmedAction({
+      prompt: {
+        title: `Remove ${name}?`,
+        message: 'This only changes your list. They won’t be told.',
+        confirmLabel: 'Remove',
+        isDestructive: true,
+      },
+      perform: () => deleteRecommendation.mutateAsync({ path: buildPath(id) }),
+      successMessage: 'Recommendation removed.',
     });
-    if (isConfirmed)
-      await deleteRecommendation.mutateAsync({ path }).then(onClose, toast.showError);
+    if (isRemoved) onClose();
   }
 
   return (
     <FormSheet
-      isOpen={isOpen}
+      isOpen
       onClose={onClose}
-      title={isNew ? 'New recommendation' : 'Edit recommendation'}
+      title={recommendation ? 'Edit recommendation' : 'New recommendation'}
       subtitle="Marquee keeps track of the ask, never the letter."
       form={form}
       submitLabel="Save"
@@ -80,13 +93,13 @@ export function RecommendationSheet({
         name="recommenderName"
         label="Who you asked"
         autoCapitalize="words"
-        maxLength={recommenderName.maxLength ?? undefined}
+        maxLength={getMaxLength(recommenderName)}
       />
       <FormTextField
         name="recommenderRole"
         label="Their role"
         placeholder="English teacher"
-        maxLength={recommenderRole.maxLength ?? undefined}
+        maxLength={getMaxLength(recommenderRole)}
         isOptional
       />
       <FormSelectField name="status" label="Status" options={RECOMMENDATION_STATUS_OPTIONS} />
@@ -98,8 +111,12 @@ export function RecommendationSheet({
           options={applications.map(({ id, schoolName }) => ({ value: id, label: schoolName }))}
         />
       )}
-      {!isNew && (
-        <Button label="Remove from list" variant="dangerText" onPress={removeRecommendation} />
+      {recommendation && (
+        <Button
+          label="Remove from list"
+          variant="dangerText"
+          onPress={() => removeRecommendation(recommendation)}
+        />
       )}
     </FormSheet>
   );

@@ -1,25 +1,13 @@
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import type { Outreach, RecommendationResponse } from '@/api/generated';
 import { ListCard, ListRow, StatusTag, TextLink } from '@/components/ui';
-import { useCanChangeOutreach } from '@/hooks/outreach/useCanChangeOutreach';
+import { useCanChangeStudent } from '@/hooks/families/useCanChangeStudent';
 import { formatShortDate } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 
 import { RecommendationSheet } from './RecommendationSheet';
 import { RECOMMENDATION_STATUSES } from './statuses';
-
-function createEmptyRecommendation(): RecommendationResponse {
-  return {
-    id: randomUUID(),
-    recommenderName: '',
-    recommenderRole: '',
-    dueDate: null,
-    status: 'requested',
-    applicationIds: [],
-  };
-}
 
 interface RecommendationsCardProps {
   profileId: string;
@@ -28,14 +16,8 @@ interface RecommendationsCardProps {
 
 export function RecommendationsCard({ profileId, outreach }: RecommendationsCardProps) {
   const { applications, recommendations } = outreach;
-  const canChange = useCanChangeOutreach();
-  const [selected, setSelected] = useState(createEmptyRecommendation);
-  const [isEditing, setIsEditing] = useState(false);
-
-  function openSheet(recommendation: RecommendationResponse) {
-    setSelected(recommendation);
-    setIsEditing(true);
-  }
+  const canChange = useCanChangeStudent();
+  const [edit, setEdit] = useState<{ item: RecommendationResponse | null } | null>(null);
 
   function describeRecommendation({
     status,
@@ -55,14 +37,16 @@ export function RecommendationsCard({ profileId, outreach }: RecommendationsCard
       <ListCard
         title="Recommendations"
         subtitle={
-          recommendations.length === 0 ? 'Keep track of who you asked, and thank them.' : undefined
+          recommendations.length === 0
+            ? 'Who was asked for a letter, and who needs a thank-you.'
+            : undefined
         }
         accessory={
           canChange && (
             <TextLink
               label="Add"
               accessibilityLabel="Add a recommendation"
-              onPress={() => openSheet(createEmptyRecommendation())}
+              onPress={() => setEdit({ item: null })}
             />
           )
         }
@@ -73,18 +57,18 @@ export function RecommendationsCard({ profileId, outreach }: RecommendationsCard
             title={recommendation.recommenderName}
             subtitle={describeRecommendation(recommendation)}
             trailing={<StatusTag {...RECOMMENDATION_STATUSES[recommendation.status]} />}
-            onPress={canChange ? () => openSheet(recommendation) : undefined}
+            onPress={canChange ? () => setEdit({ item: recommendation }) : undefined}
           />
         ))}
       </ListCard>
-      <RecommendationSheet
-        profileId={profileId}
-        recommendation={selected}
-        isNew={selected.recommenderName === ''}
-        applications={applications}
-        isOpen={isEditing}
-        onClose={() => setIsEditing(false)}
-      />
+      {edit && (
+        <RecommendationSheet
+          profileId={profileId}
+          recommendation={edit.item}
+          applications={applications}
+          onClose={() => setEdit(null)}
+        />
+      )}
     </>
   );
 }

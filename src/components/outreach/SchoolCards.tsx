@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import type { ApplicationResponse } from '@/api/generated';
-import { Avatar, Card, Icon, StatusTag, Text } from '@/components/ui';
+import { Avatar, LinkCard, StatusTag, Text } from '@/components/ui';
 import { useTasks } from '@/hooks/tracker/useTasks';
 import { isDone } from '@/services/tracker/taskLists';
 import { formatShortDate } from '@/utils/dates';
@@ -28,28 +28,21 @@ export function SchoolCards({ profileId, applications }: SchoolCardsProps) {
     const appearance = APPLICATION_STATUSES[status];
 
     return (
-      <Card
+      <LinkCard
         key={id}
         isCompact
+        leading={<Avatar name={schoolName} size={48} />}
+        title={schoolName}
         accessibilityLabel={joinDetails(schoolName, appearance.label, details)}
         onPress={() => navigation.navigate('Application', { applicationId: id })}
       >
-        <View className="flex-row items-center gap-3">
-          <Avatar name={schoolName} size={48} />
-          <View className="flex-1 gap-1">
-            <Text variant="bodyStrong" numberOfLines={2}>
-              {schoolName}
-            </Text>
-            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-              <StatusTag {...appearance} />
-              <Text variant="caption" color="textMuted">
-                {details}
-              </Text>
-            </View>
-          </View>
-          <Icon name="chevron-forward" color="iconMuted" />
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-1">
+          <StatusTag {...appearance} />
+          <Text variant="caption" color="textMuted">
+            {details}
+          </Text>
         </View>
-      </Card>
+      </LinkCard>
     );
   });
 }

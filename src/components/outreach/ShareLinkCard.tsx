@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { setStringAsync } from 'expo-clipboard';
 import { Share, View } from 'react-native';
 
 import type { ApplicationResponse, ShareBlocker, ShareLinkResponse } from '@/api/generated';
-import { Banner, Button, Card, StatusTag, Text, useConfirm, useToast } from '@/components/ui';
+import { Banner, Button, Card, StatusTag, Text, useToast } from '@/components/ui';
 import { useSelectedStudent } from '@/contexts/SelectedStudentContext';
-import { useCanChangeOutreach } from '@/hooks/outreach/useCanChangeOutreach';
 import { useOutreachMutations } from '@/hooks/outreach/useOutreach';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
+import { useCopyText } from '@/hooks/useCopyText';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatShortDate } from '@/utils/dates';
 
@@ -39,11 +39,7 @@ function BlockerBanner({ blocker }: { blocker: ShareBlocker }) {
 
 function LinkActions({ link }: { link: ShareLinkResponse }) {
   const toast = useToast();
-
-  async function copyLink() {
-    await setStringAsync(link.url);
-    toast.showSuccess('Link copied.');
-  }
+  const copyLink = useCopyText('Link copied.');
 
   return (
     <>
@@ -59,7 +55,7 @@ function LinkActions({ link }: { link: ShareLinkResponse }) {
           icon="copy-outline"
           variant="secondary"
           size="small"
-          onPress={copyLink}
+          onPress={() => copyLink(link.url)}
         />
         <Button
           className="flex-1"
@@ -80,32 +76,36 @@ interface ShareLinkCardProps {
 }
 
 export function ShareLinkCard({ application, blocker }: ShareLinkCardProps) {
-  const { profileId, isMinor } = useSelectedStudent();
+  const { profileId, isMinor, canEdit } = useSelectedStudent();
   const { createShareLink, revokeShareLink } = useOutreachMutations(profileId);
-  const canChange = useCanChangeOutreach();
   const isOnline = useIsOnline();
-  const confirm = useConfirm();
-  const toast = useToast();
+  const runConfirmedAction = useConfirmedAction();
   const path = { profile_id: profileId, application_id: application.id };
   const link = application.shareLink;
 
-  async function createLink() {
-    const isConfirmed = await confirm({
-      title: 'Create a share link?',
-      message: `Anyone who has it can see the profile and its media, but no contact details or event locations.${isMinor ? ' Linked parents get an email.' : ''}`,
-      confirmLabel: 'Create link',
+  function createLink() {
+    return runConfirmedAction({
+      prompt: {
+        title: 'Create a share link?',
+        message: `Anyone who has it can see the profile and its media, but no contact details or event locations.${isMinor ? ' Linked parents get an email.' : ''}`,
+        confirmLabel: 'Create link',
+      },
+      perform: () => createShareLink.mutateAsync({ path }),
+      successMessage: 'Your link is ready.',
     });
-    if (isConfirmed) await createShareLink.mutateAsync({ path }).catch(toast.showError);
   }
 
-  async function revokeLink() {
-    const isConfirmed = await confirm({
-      title: 'Turn off this link?',
-      message: 'It stops working right away, for everyone who has it. This can’t be undone.',
-      confirmLabel: 'Turn off',
-      isDestructive: true,
+  function revokeLink() {
+    return runConfirmedAction({
+      prompt: {
+        title: 'Turn off this link?',
+        message: 'It stops working right away, for everyone who has it. This can’t be undone.',
+        confirmLabel: 'Turn off',
+        isDestructive: true,
+      },
+      perform: () => revokeShareLink.mutateAsync({ path }),
+      successMessage: 'The link is off.',
     });
-    if (isConfirmed) await revokeShareLink.mutateAsync({ path }).catch(toast.showError);
   }
 
   if (link) {
@@ -127,6 +127,8 @@ export function ShareLinkCard({ application, blocker }: ShareLinkCardProps) {
     );
   }
 
+  if (!canEdit) return <Card title="Share link" subtitle="There’s no link for this school." />;
+
   return (
     <Card title="Share link" subtitle="A private page for a coach or director who has no account.">
       {blocker ? (
@@ -136,7 +138,7 @@ export function ShareLinkCard({ application, blocker }: ShareLinkCardProps) {
           label="Create a link"
           icon="link"
           variant="secondary"
-          isDisabled={!canChange}
+          isDisabled={!isOnline}
           onPress={createLink}
         />
       )}

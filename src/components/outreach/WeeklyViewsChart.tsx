@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 
 import type { WeeklyViews } from '@/api/generated';
-import { Text } from '@/components/ui';
+import { LegendEntry, Text } from '@/components/ui';
+import { colors } from '@/theme';
 import { formatShortDate } from '@/utils/dates';
 import { formatCount } from '@/utils/numbers';
 
@@ -9,8 +10,8 @@ const MAX_BAR_HEIGHT = 64;
 const EMPTY_BAR_HEIGHT = 4;
 
 const SERIES = [
-  { key: 'shareLinkOpenCount', label: 'Link opens', className: 'bg-success' },
-  { key: 'recruiterViewCount', label: 'Recruiter views', className: 'bg-accentStroke' },
+  { key: 'shareLinkOpenCount', label: 'Link opens', color: 'success' },
+  { key: 'recruiterViewCount', label: 'Recruiter views', color: 'accentStroke' },
 ] as const;
 
 export function countViews(week: WeeklyViews): number {
@@ -30,8 +31,11 @@ function WeekBar({ week, heightPerView }: { week: WeeklyViews; heightPerView: nu
         className="overflow-hidden rounded-md bg-surface"
         style={{ minHeight: EMPTY_BAR_HEIGHT }}
       >
-        {SERIES.map(({ key, className }) => (
-          <View key={key} className={className} style={{ height: week[key] * heightPerView }} />
+        {SERIES.map(({ key, color }) => (
+          <View
+            key={key}
+            style={{ height: week[key] * heightPerView, backgroundColor: colors[color] }}
+          />
         ))}
       </View>
     </View>
@@ -57,13 +61,12 @@ export function WeeklyViewsChart({ weeks }: { weeks: WeeklyViews[] }) {
         </Text>
       </View>
       <View className="flex-row flex-wrap gap-x-4 gap-y-1">
-        {SERIES.map(({ key, label, className }) => (
-          <View key={key} className="flex-row items-center gap-2">
-            <View className={`h-2.5 w-2.5 rounded-sm ${className}`} />
-            <Text variant="caption">
-              {label}: {weeks.reduce((total, week) => total + week[key], 0)}
-            </Text>
-          </View>
+        {SERIES.map(({ key, label, color }) => (
+          <LegendEntry
+            key={key}
+            color={color}
+            label={`${label}: ${weeks.reduce((total, week) => total + week[key], 0)}`}
+          />
         ))}
       </View>
     </View>

@@ -1,51 +1,71 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
 import type { ProfileDetail } from '@/api/generated';
-import { Card, Chip, ChipRow, Gauge, QueryState, Skeleton, SkeletonGroup } from '@/components/ui';
+import { Card, CardQueryState, Chip, Gauge, Skeleton, SkeletonGroup } from '@/components/ui';
+import { useCurrentUser } from '@/contexts/CurrentUserContext';
+import { useSelectedStudent } from '@/contexts/SelectedStudentContext';
 import { useOpenSection } from '@/hooks/profiles/useOpenSection';
 import { useProfile } from '@/hooks/profiles/useProfile';
-import { useCurrentUser } from '@/contexts/CurrentUserContext';
 import { describeCompleteness, listMissingItems } from '@/services/profiles/completeness';
+import { colors } from '@/theme';
 import { getFirstName } from '@/utils/text';
 
 export function CompletenessCard({ profileId }: { profileId: string }) {
+  const query = useProfile(profileId);
+  const isParent = useCurrentUser().role === 'parent';
+  const { displayName } = useSelectedStudent();
+  const title = isParent ? `${getFirstName(displayName)}’s profile` : 'Your profile';
+
   return (
-    <QueryState query={useProfile(profileId)} skeleton={<CompletenessSkeleton />}>
-      {(profile) => <LoadedCompletenessCard profile={profile} />}
-    </QueryState>
+    <CardQueryState title={title} query={query} skeleton={<CompletenessSkeleton />}>
+      {(profile) => {
+        const { percent, filledCount, totalCount } = profile.completeness;
+        return (
+          <Card isFeatured title={title} subtitle={describeCompleteness(profile)}>
+            <Gauge
+              percent={percent}
+              label="Profile completeness"
+              caption={`${filledCount} of ${totalCount} done`}
+            />
+            {profile.canEdit && <MissingItemChips profile={profile} />}
+          </Card>
+        );
+      }}
+    </CardQueryState>
   );
 }
 
-function LoadedCompletenessCard({ profile }: { profile: ProfileDetail }) {
-  const isParent = useCurrentUser().role === 'parent';
+/** One scrolling line, so that a new profile's many chips never push the tasks out of view. */
+function MissingItemChips({ profile }: { profile: ProfileDetail }) {
   const openSection = useOpenSection();
-  const { percent, filledCount, totalCount } = profile.completeness;
   const missingItems = listMissingItems(profile);
-  const firstName = getFirstName(profile.sections.basics.displayName);
+  if (missingItems.length === 0) return null;
 
   return (
-    <Card
-      isFeatured
-      title={isParent ? `${firstName}’s profile` : 'Your profile'}
-      subtitle={describeCompleteness(profile)}
-    >
-      <Gauge
-        percent={percent}
-        label="Profile completeness"
-        caption={`${filledCount} of ${totalCount} done`}
+    <View className="-mx-5 -mb-1">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="grow justify-center gap-2 px-5"
+      >
+        {missingItems.map(({ item, label, section }) => (
+          <Chip
+            key={item}
+            icon="add"
+            label={label}
+            accessibilityLabel={`Add ${label}`}
+            onPress={() => openSection(section, item)}
+          />
+        ))}
+      </ScrollView>
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        start={[0, 0]}
+        end={[1, 0]}
+        style={styles.edgeFade}
       />
-      {missingItems.length > 0 && (
-        <ChipRow className="-mx-2 -mb-1 justify-center">
-          {missingItems.map(({ item, label, section }) => (
-            <Chip
-              key={item}
-              icon="add"
-              label={label}
-              accessibilityLabel={`Add ${label}`}
-              onPress={profile.canEdit ? () => openSection(section, item) : undefined}
-            />
-          ))}
-        </ChipRow>
-      )}
-    </Card>
+    </View>
   );
 }
 
@@ -61,3 +81,15 @@ function CompletenessSkeleton() {
     </SkeletonGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  // As wide as the row's end padding, so the last chip scrolls clear of it.
+  edgeFade: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: 20,
+    height: '100%',
+    pointerEvents: 'none',
+  },
+});

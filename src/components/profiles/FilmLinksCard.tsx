@@ -21,6 +21,7 @@ function LoadedFilmLinksCard({ profile, catalog }: ItemFieldsProps) {
   const isReadOnly = useIsReadOnly(profile);
   const links = filmLinkList.getItems(profile);
   const maxCount = catalog.limits.filmLinkCount;
+  if (!profile.canEdit && links.length === 0) return null;
 
   return (
     <>

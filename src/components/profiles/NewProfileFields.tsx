@@ -4,11 +4,8 @@ import { z } from 'zod';
 import type { Catalog, Track } from '@/api/generated';
 import { zNewProfile, zTrack } from '@/api/generated/zod.gen';
 import { ChoiceGroup, FormDateField, FormTextField, type ChoiceOption } from '@/components/ui';
-import {
-  createRequiredTextSchema,
-  getMaxLength,
-  listGradYears,
-} from '@/services/profiles/fieldSchemas';
+import { listGradYears } from '@/services/profiles/fieldSchemas';
+import { createRequiredTextSchema, getMaxLength } from '@/utils/textSchemas';
 
 import { CatalogSelectField } from './CatalogSelectField';
 import { DisciplineField } from './DisciplineField';

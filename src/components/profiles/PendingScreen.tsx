@@ -6,15 +6,22 @@ interface PendingScreenProps {
   title: string;
   query: { error: unknown; refetch: () => unknown };
   skeleton?: ReactNode;
+  offlineMessage?: string;
 }
 
 /** The loading, error or offline state of a screen whose `query` has no data yet. */
-export function PendingScreen({ title, query, skeleton = <FormSkeleton /> }: PendingScreenProps) {
+export function PendingScreen({
+  title,
+  query,
+  skeleton = <FormSkeleton />,
+  offlineMessage,
+}: PendingScreenProps) {
   return (
     <Screen header="back" title={title} hasOfflineBanner={false}>
       <QueryState
         query={{ data: undefined, error: query.error, refetch: query.refetch }}
         skeleton={skeleton}
+        offlineMessage={offlineMessage}
       >
         {() => null}
       </QueryState>

@@ -10,6 +10,7 @@ import { SECTIONS } from './sectionRegistry';
 export function SectionListCard({ profile }: { profile: ProfileDetail }) {
   const openSection = useOpenSection();
   const missingItems = listMissingItems(profile);
+  const missingVerb = profile.canEdit ? 'Add' : 'Needs';
 
   return (
     <ListCard>
@@ -25,7 +26,9 @@ export function SectionListCard({ profile }: { profile: ProfileDetail }) {
             icon={icon}
             iconColor={color}
             title={title}
-            subtitle={missingText ? `Add ${missingText}` : getSummary(profile) || placeholder}
+            subtitle={
+              missingText ? `${missingVerb} ${missingText}` : getSummary(profile) || placeholder
+            }
             subtitleColor={missingText ? 'warning' : 'textMuted'}
             onPress={() => openSection(name)}
           />

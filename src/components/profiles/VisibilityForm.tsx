@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import type { ProfileDetail, Visibility } from '@/api/generated';
 import { zVisibility } from '@/api/generated/zod.gen';
+import { ViewOnlyBanner } from '@/components/families/ViewOnlyBanner';
 import {
   Banner,
   Button,
@@ -21,8 +22,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { playSuccessHaptic } from '@/utils/haptics';
 
-import { VISIBILITY_LABELS } from './labels';
-import { READ_ONLY_OFFLINE_MESSAGE, ViewOnlyBanner } from './ViewOnlyBanner';
+import { READ_ONLY_OFFLINE_MESSAGE, VISIBILITY_LABELS } from './labels';
 
 export const VISIBILITY_TITLE = 'Visibility';
 
@@ -40,6 +40,7 @@ export function VisibilityForm({ profile }: { profile: ProfileDetail }) {
   const consentText = hasChanged
     ? profile.consentTexts.find(({ visibility }) => visibility === selected)?.text
     : undefined;
+  const needsConsent = Boolean(consentText) && !hasConsented;
   const { allowLeaving } = useUnsavedChangesGuard(hasChanged);
 
   function selectVisibility(visibility: Visibility) {
@@ -64,11 +65,16 @@ export function VisibilityForm({ profile }: { profile: ProfileDetail }) {
   const footer = (
     <>
       <ErrorBanner error={updateVisibility.error} />
+      {needsConsent && (
+        <Text variant="caption" color="textMuted" align="center">
+          To save, agree to the parent consent.
+        </Text>
+      )}
       <Button
         label="Save"
         onPress={saveVisibility}
         isLoading={updateVisibility.isPending}
-        isDisabled={isReadOnly || !hasChanged || (Boolean(consentText) && !hasConsented)}
+        isDisabled={isReadOnly || !hasChanged || needsConsent}
       />
     </>
   );
@@ -80,7 +86,7 @@ export function VisibilityForm({ profile }: { profile: ProfileDetail }) {
       offlineMessage={READ_ONLY_OFFLINE_MESSAGE}
       footer={profile.canChangeVisibility ? footer : undefined}
     >
-      <ViewOnlyBanner profile={profile} />
+      <ViewOnlyBanner />
       {profile.canEdit && !profile.canChangeVisibility && (
         <Banner icon="people" message="Your parent chooses who can see your profile." />
       )}
@@ -90,7 +96,8 @@ export function VisibilityForm({ profile }: { profile: ProfileDetail }) {
         onChange={selectVisibility}
         options={zVisibility.options.map((value) => {
           const { title, description, icon } = VISIBILITY_LABELS[value];
-          return { value, title, description, icon, isDisabled: isReadOnly };
+          // The current choice is never dimmed, since a reader came to see it.
+          return { value, title, description, icon, isDisabled: isReadOnly && value !== selected };
         })}
       />
       {hasChanged && profile.visibility === 'recruiters' && (

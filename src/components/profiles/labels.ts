@@ -2,6 +2,9 @@ import type { Catalog, TeamCategory, Track, Visibility } from '@/api/generated';
 import type { IconName, SelectOption } from '@/components/ui';
 import type { ColorName } from '@/theme';
 
+export const READ_ONLY_OFFLINE_MESSAGE =
+  'You’re offline. This is the last saved copy, so it can’t be edited.';
+
 export const TRACK_LABELS: Record<Track, { group: string; discipline: string; position: string }> =
   {
     athlete: { group: 'Sports', discipline: 'Sport', position: 'Position' },

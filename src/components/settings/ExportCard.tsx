@@ -34,6 +34,7 @@ export function ExportCard({ subject, latestExport }: ExportCardProps) {
         <Button
           label="Prepare export"
           icon="download-outline"
+          variant="secondary"
           isLoading={creation.isPending}
           onPress={requestExport}
         />

@@ -1,8 +1,6 @@
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
-
 import { FormSheet, useToast } from '@/components/ui';
 import { useCreateTask } from '@/hooks/tracker/useTaskMutations';
+import { useSubmissionId } from '@/hooks/useSubmissionId';
 import { useZodForm } from '@/hooks/useZodForm';
 
 import { STAGE_APPEARANCES } from './stages';
@@ -11,36 +9,30 @@ import { EMPTY_TASK_FORM, taskFormSchema } from './taskForm';
 
 interface NewTaskSheetProps {
   profileId: string;
-  isOpen: boolean;
   onClose: () => void;
 }
 
-export function NewTaskSheet({ profileId, isOpen, onClose }: NewTaskSheetProps) {
+export function NewTaskSheet({ profileId, onClose }: NewTaskSheetProps) {
   const createTask = useCreateTask();
   const toast = useToast();
-  // Kept until the sheet closes, so that a retry after a lost response adds no second task.
-  const [taskId, setTaskId] = useState(randomUUID);
-
-  function handleClose() {
-    setTaskId(randomUUID());
-    onClose();
-  }
+  const submissionId = useSubmissionId();
 
   const form = useZodForm({
     schema: taskFormSchema,
     initialValues: EMPTY_TASK_FORM,
-    async onSubmit(values, { resetForm }) {
-      await createTask.mutateAsync({ body: { ...values, id: taskId, profileId } });
-      resetForm();
-      handleClose();
+    async onSubmit(values) {
+      await createTask.mutateAsync({
+        body: { ...values, id: submissionId.getId(values), profileId },
+      });
+      onClose();
       toast.showSuccess(`Added to ${STAGE_APPEARANCES[values.stage].label}.`);
     },
   });
 
   return (
     <FormSheet
-      isOpen={isOpen}
-      onClose={handleClose}
+      isOpen
+      onClose={onClose}
       title="New task"
       form={form}
       submitLabel="Add task"

@@ -4,10 +4,11 @@ import type { TaskSummary } from '@/api/generated';
 import { EmptyState, Icon, ListRow } from '@/components/ui';
 import { useForegroundTime } from '@/hooks/tracker/useForegroundTime';
 import { isDone } from '@/services/tracker/taskLists';
+import { capitalizeText } from '@/utils/text';
 
 import { StageCards } from './StageCards';
 import { StageRings } from './StageRings';
-import { capitalizeText, describeTaskTiming } from './taskTiming';
+import { describeTaskTiming } from './taskTiming';
 
 /** A student's progress as a program leader sees it. */
 export function ReadOnlyTracker({ tasks }: { tasks: readonly TaskSummary[] }) {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import type { TaskResponse } from '@/api/generated';
+import { ViewOnlyBanner } from '@/components/families/ViewOnlyBanner';
 import {
   Button,
   Card,
@@ -10,10 +11,11 @@ import {
   IconButton,
   Screen,
   Text,
-  useConfirm,
   useToast,
 } from '@/components/ui';
+import { useOfflineMessage } from '@/hooks/tracker/useOfflineMessage';
 import { useDeleteTask, useUpdateTask } from '@/hooks/tracker/useTaskMutations';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { useZodForm } from '@/hooks/useZodForm';
@@ -26,7 +28,8 @@ export function TaskEditor({ task, canEdit }: { task: TaskResponse; canEdit: boo
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const toast = useToast();
-  const confirm = useConfirm();
+  const runConfirmedAction = useConfirmedAction();
+  const offlineMessage = useOfflineMessage();
   const updateTask = useUpdateTask();
   const deleteTask = useDeleteTask();
   const isCustom = task.templateCode === null && task.applicationId === null;
@@ -50,20 +53,19 @@ export function TaskEditor({ task, canEdit }: { task: TaskResponse; canEdit: boo
   }, [isDirty, resetForm, task]);
 
   async function handleDelete() {
-    const isConfirmed = await confirm({
-      title: 'Delete this task?',
-      message: 'Its notes will be deleted too.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
+    const isDeleted = await runConfirmedAction({
+      prompt: {
+        title: 'Delete this task?',
+        message: 'Its notes will be deleted too.',
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      },
+      perform: () => deleteTask.mutateAsync(task),
+      successMessage: 'Task deleted.',
     });
-    if (!isConfirmed) return;
-    try {
-      await deleteTask.mutateAsync(task);
-      allowLeaving();
-      navigation.goBack();
-    } catch (error) {
-      toast.showError(error);
-    }
+    if (!isDeleted) return;
+    allowLeaving();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   // A draft stays editable when the connection drops, so nothing that was typed is hidden.
@@ -73,7 +75,7 @@ export function TaskEditor({ task, canEdit }: { task: TaskResponse; canEdit: boo
     <Screen
       header="back"
       title="Task"
-      offlineMessage="You’re offline. You can check this off now and edit it later."
+      offlineMessage={offlineMessage}
       headerRight={
         isCustom &&
         isEditable && (
@@ -94,6 +96,7 @@ export function TaskEditor({ task, canEdit }: { task: TaskResponse; canEdit: boo
         )
       }
     >
+      <ViewOnlyBanner />
       <TaskOverview task={task} canEdit={canEdit} />
       {isEditable && (
         <Form form={form}>

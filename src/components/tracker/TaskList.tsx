@@ -1,20 +1,20 @@
 import { View } from 'react-native';
 
 import type { TaskResponse } from '@/api/generated';
-import { Banner, EmptyState, QueryState, Skeleton, SkeletonGroup } from '@/components/ui';
+import { EmptyState, QueryState, Skeleton, SkeletonGroup } from '@/components/ui';
 import { useSelectedStudent } from '@/contexts/SelectedStudentContext';
+import { useCheckTask } from '@/hooks/tracker/useCheckTask';
 import { useForegroundTime } from '@/hooks/tracker/useForegroundTime';
 import { useQueuedChanges, useTasks } from '@/hooks/tracker/useTasks';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { isDone, STAGES } from '@/services/tracker/taskLists';
-import { joinDetails } from '@/utils/text';
+import { capitalizeText, joinDetails } from '@/utils/text';
 
 import { StageCards } from './StageCards';
 import { StageRings } from './StageRings';
 import { TaskCardSkeleton } from './TaskCardSkeleton';
 import { TaskRow } from './TaskRow';
-import { capitalizeText, describeTaskTiming } from './taskTiming';
-import { useCheckTask } from './useCheckTask';
+import { describeTaskTiming } from './taskTiming';
 
 /** The selected student's progress rings and tasks by stage. It has no scroll view of its own. */
 export function TaskList({ onAddTask }: { onAddTask?: () => void }) {
@@ -57,7 +57,6 @@ export function TaskList({ onAddTask }: { onAddTask?: () => void }) {
     return (
       <View key={profileId} className="gap-card">
         <StageRings tasks={tasks} />
-        {!canEdit && <Banner icon="eye" message="You can follow along, but not change tasks." />}
         <StageCards tasks={tasks} now={now} renderRow={renderRow} />
       </View>
     );

@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { TaskResponse } from '@/api/generated';
-import { Card, Checkbox, ListCard, ListRow, StatusTag, Text, useToast } from '@/components/ui';
+import { Card, Checkbox, ListCard, ListRow, StatusTag, Text } from '@/components/ui';
 import { useOpenSection } from '@/hooks/profiles/useOpenSection';
+import { useCheckTask } from '@/hooks/tracker/useCheckTask';
 import { useForegroundTime } from '@/hooks/tracker/useForegroundTime';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { isDone } from '@/services/tracker/taskLists';
+import { capitalizeText } from '@/utils/text';
 
 import { STAGE_APPEARANCES } from './stages';
-import { capitalizeText, describeTaskTiming } from './taskTiming';
-import { useCheckTask } from './useCheckTask';
+import { describeTaskTiming } from './taskTiming';
 
 /** The task's checkbox, guidance and links. */
 export function TaskOverview({ task, canEdit }: { task: TaskResponse; canEdit: boolean }) {
@@ -40,49 +42,41 @@ export function TaskOverview({ task, canEdit }: { task: TaskResponse; canEdit: b
         {task.guidance ? <Text color="textMuted">{task.guidance}</Text> : null}
       </Card>
       <TaskLinks task={task} />
-      {task.applicationId ? <ApplicationLink applicationId={task.applicationId} /> : null}
     </>
   );
 }
 
-function ApplicationLink({ applicationId }: { applicationId: string }) {
+function TaskLinks({ task }: { task: TaskResponse }) {
   const navigation = useNavigation();
-
-  return (
-    <ListCard>
-      <ListRow
-        icon="school"
-        title="Open this application"
-        onPress={() => navigation.navigate('Application', { applicationId }, { pop: true })}
-      />
-    </ListCard>
-  );
-}
-
-function TaskLinks({ task: { section, linkLabel, linkUrl } }: { task: TaskResponse }) {
   const openSection = useOpenSection();
-  const toast = useToast();
+  const openUrl = useOpenUrl();
+  const { section, linkLabel, linkUrl, applicationId } = task;
 
-  function openLink(url: string) {
-    Linking.openURL(url).catch(() => toast.showError('That page couldn’t be opened.'));
-  }
-
-  if (!section) return null;
+  if (!section && !linkUrl && !applicationId) return null;
   return (
     <ListCard>
-      <ListRow
-        icon="person"
-        title={`Open ${capitalizeText(section)}`}
-        subtitle="Related profile section"
-        onPress={() => openSection(section)}
-      />
+      {section && (
+        <ListRow
+          icon="person"
+          title={`Open ${capitalizeText(section)}`}
+          subtitle="Related profile section"
+          onPress={() => openSection(section)}
+        />
+      )}
       {linkLabel && linkUrl ? (
         <ListRow
           icon="open-outline"
           iconColor="info"
           title={linkLabel}
           subtitle="Official site, opens in your browser"
-          onPress={() => openLink(linkUrl)}
+          onPress={() => openUrl(linkUrl)}
+        />
+      ) : null}
+      {applicationId ? (
+        <ListRow
+          icon="school"
+          title="Open this application"
+          onPress={() => navigation.navigate('Application', { applicationId }, { pop: true })}
         />
       ) : null}
     </ListCard>

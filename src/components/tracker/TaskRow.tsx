@@ -3,9 +3,8 @@ import { memo } from 'react';
 import Animated, { FadeIn, FadeOut, LinearTransition } from 'react-native-reanimated';
 
 import { Checkbox, ListRow } from '@/components/ui';
+import type { CheckTask } from '@/hooks/tracker/useCheckTask';
 import { durations, type ColorName } from '@/theme';
-
-import type { CheckTask } from './useCheckTask';
 
 const ENTERING = FadeIn.duration(durations.slide);
 const EXITING = FadeOut.duration(durations.fade);

@@ -1,11 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { LayoutAnimationConfig } from 'react-native-reanimated';
 
 import type { TaskResponse } from '@/api/generated';
-import { ListCard, ListRow, QueryState, SkeletonGroup, TextLink } from '@/components/ui';
+import { CardQueryState, ListCard, ListRow, SkeletonGroup, TextLink } from '@/components/ui';
 import { useSelectedStudent } from '@/contexts/SelectedStudentContext';
+import { useCheckTask, type CheckTask } from '@/hooks/tracker/useCheckTask';
 import { useForegroundTime } from '@/hooks/tracker/useForegroundTime';
+import { useOpenTasks } from '@/hooks/tracker/useOpenTasks';
 import { useTasks } from '@/hooks/tracker/useTasks';
 import { getProgress, isDone } from '@/services/tracker/taskLists';
 import { durations } from '@/theme';
@@ -15,7 +16,6 @@ import { STAGE_APPEARANCES } from './stages';
 import { TaskCardSkeleton } from './TaskCardSkeleton';
 import { TaskRow } from './TaskRow';
 import { describeTaskTiming } from './taskTiming';
-import { useCheckTask, type CheckTask } from './useCheckTask';
 
 const NEXT_TASK_COUNT = 3;
 
@@ -40,7 +40,7 @@ function useDelayedRemoval(checkTask: CheckTask) {
 }
 
 export function UpNextCard() {
-  const navigation = useNavigation();
+  const openTasks = useOpenTasks();
   const { profileId, canEdit } = useSelectedStudent();
   const { query, tasks } = useTasks(profileId);
   const { retainedTaskId, checkAndRetainTask } = useDelayedRemoval(useCheckTask(profileId));
@@ -50,10 +50,6 @@ export function UpNextCard() {
   const nextTasks = tasks
     .filter((task) => !isDone(task) || task.id === retainedTaskId)
     .slice(0, NEXT_TASK_COUNT);
-
-  function openTracker() {
-    navigation.navigate('Tabs', { screen: 'Tracker' }, { pop: true });
-  }
 
   function renderRow(task: TaskResponse) {
     const { text, color } = describeTaskTiming(task, now);
@@ -72,7 +68,8 @@ export function UpNextCard() {
   }
 
   return (
-    <QueryState
+    <CardQueryState
+      title="Up next"
       query={query}
       offlineMessage="Connect once to load your tasks. After that they work offline."
       skeleton={
@@ -87,7 +84,7 @@ export function UpNextCard() {
             title="Up next"
             accessory={
               totalCount > 0 && (
-                <TextLink label={`${doneCount} of ${totalCount} done`} onPress={openTracker} />
+                <TextLink label={`${doneCount} of ${totalCount} done`} onPress={openTasks} />
               )
             }
           >
@@ -97,13 +94,13 @@ export function UpNextCard() {
                 icon="trophy"
                 iconColor="warning"
                 title="All caught up"
-                subtitle="Nothing is waiting. Add your own tasks in the tracker."
-                onPress={openTracker}
+                subtitle={canEdit ? 'Add your own tasks in the tracker.' : 'Nothing is waiting.'}
+                onPress={openTasks}
               />
             )}
           </ListCard>
         </LayoutAnimationConfig>
       )}
-    </QueryState>
+    </CardQueryState>
   );
 }

@@ -2,9 +2,10 @@ import { z } from 'zod';
 
 import type { TaskResponse } from '@/api/generated';
 import { zNewTask, zStage } from '@/api/generated/zod.gen';
+import { getMaxLength } from '@/utils/textSchemas';
 
-export const MAX_TITLE_LENGTH = zNewTask.shape.title.maxLength ?? undefined;
-export const MAX_NOTES_LENGTH = zNewTask.shape.notes.unwrap().unwrap().maxLength ?? undefined;
+export const MAX_TITLE_LENGTH = getMaxLength(zNewTask.shape.title);
+export const MAX_NOTES_LENGTH = getMaxLength(zNewTask.shape.notes);
 
 export const taskFormSchema = z.object({
   title: z.string().trim().min(1, 'Give your task a name.'),

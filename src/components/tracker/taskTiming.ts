@@ -33,7 +33,3 @@ export function describeTaskTiming(task: TaskSummary, now: Date): TaskTiming {
   if (!task.dueDate) return { text: 'no due date', color: 'textMuted' };
   return describeDueDate(parseDate(task.dueDate), now);
 }
-
-export function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}

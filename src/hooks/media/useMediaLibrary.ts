@@ -9,6 +9,8 @@ export function useMediaLibrary(profileId: string) {
   return useQuery({
     ...listProfileMediaOptions({ path: { profile_id: profileId } }),
     ...persistedQueryOptions,
+    // The cached copy is for offline use. An upload may have finished while the app was closed.
+    staleTime: 0,
     refetchInterval: ({ state }) =>
       state.data?.items.some(({ status }) => status === 'uploading')
         ? PROCESSING_POLL_INTERVAL_MS

@@ -23,6 +23,8 @@ export function useProfilePreview(profileId: string) {
   return useQuery({
     ...getProfileViewOptions({ path: { profile_id: profileId } }),
     ...persistedQueryOptions,
+    // The preview claims to be exact, and another family member may have edited the profile.
+    staleTime: 0,
   });
 }
 

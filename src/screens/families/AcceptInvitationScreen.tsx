@@ -5,15 +5,24 @@ import { z } from 'zod';
 import { findFamilyInvitationMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { zFamilyInvitationCode } from '@/api/generated/zod.gen';
 import { FamilyInvitationsCard } from '@/components/families/FamilyInvitationsCard';
-import { Button, EmptyState, ErrorBanner, Form, FormTextField, Screen } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  ErrorBanner,
+  Form,
+  FormTextField,
+  Screen,
+} from '@/components/ui';
 import { useCurrentUser } from '@/contexts/CurrentUserContext';
 import { useZodForm } from '@/hooks/useZodForm';
+import { getMaxLength } from '@/utils/textSchemas';
 
 const codeSchema = z.object({ code: z.string().trim().min(1, 'Enter the code from your email.') });
 
 export function AcceptInvitationScreen() {
   const navigation = useNavigation();
-  const { email } = useCurrentUser();
+  const { email, setupStep } = useCurrentUser();
   const findInvitation = useMutation(findFamilyInvitationMutation());
 
   const form = useZodForm({
@@ -42,13 +51,27 @@ export function AcceptInvitationScreen() {
           autoComplete="off"
           autoCorrect={false}
           enterKeyHint="go"
-          maxLength={zFamilyInvitationCode.shape.code.maxLength ?? undefined}
+          maxLength={getMaxLength(zFamilyInvitationCode.shape.code)}
           onSubmitEditing={() => void form.submitForm()}
         />
         <ErrorBanner error={form.submitError} />
         <Button label="Continue" onPress={form.submitForm} />
       </Form>
       <FamilyInvitationsCard />
+      {setupStep === null ? (
+        <Banner
+          icon="school"
+          message="Is your code from a team or program?"
+          actionLabel="Use it here"
+          onAction={() => navigation.navigate('JoinProgram')}
+        />
+      ) : (
+        <Banner
+          icon="school"
+          title="Invited by a team or program?"
+          message="Go back and create the student’s profile first. The invitation will be waiting on Home."
+        />
+      )}
     </Screen>
   );
 }

@@ -18,6 +18,7 @@ import {
 import {
   Button,
   ErrorBanner,
+  FieldErrorsBanner,
   Form,
   ListCard,
   ListRow,
@@ -60,6 +61,13 @@ export function AddStudentScreen() {
       title="Add a student"
       header={isSetupStep ? 'large' : 'back'}
       headerRight={isSetupStep && <SetupMenuButton />}
+      footer={
+        <>
+          <ErrorBanner error={form.submitError} />
+          <FieldErrorsBanner form={form} />
+          <Button label="Create profile" onPress={form.submitForm} />
+        </>
+      }
     >
       <FamilyInvitationsCard />
       <ListCard>
@@ -74,8 +82,6 @@ export function AddStudentScreen() {
       <Form form={form}>
         <NewProfileFields isForChild />
         <GuardianStatementField />
-        <ErrorBanner error={form.submitError} />
-        <Button label="Create profile" onPress={form.submitForm} />
       </Form>
     </Screen>
   );

@@ -26,7 +26,7 @@ export function InvitationLinkScreen({ route }: StaticScreenProps<{ code: string
   const refusalTitle = errorCode && REFUSAL_TITLES[errorCode];
 
   return (
-    <Screen title="Invitation" header="back">
+    <Screen title="Invitation" header="back" hasOfflineBanner={query.data !== undefined}>
       {refusalTitle ? (
         <EmptyState
           icon="mail-open"

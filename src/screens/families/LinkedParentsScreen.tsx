@@ -8,7 +8,12 @@ export function LinkedParentsScreen() {
   const familyQuery = useFamily(student.profileId);
 
   return (
-    <Screen title="Linked parents" header="back" onRefresh={familyQuery.refetch}>
+    <Screen
+      title="Linked parents"
+      header="back"
+      onRefresh={familyQuery.refetch}
+      hasOfflineBanner={familyQuery.data !== undefined}
+    >
       <QueryState
         query={familyQuery}
         skeleton={

@@ -1,5 +1,6 @@
 import { MediaEditor } from '@/components/media/MediaEditor';
-import { QueryState, Screen, Skeleton, SkeletonCard, SkeletonGroup } from '@/components/ui';
+import { PendingScreen } from '@/components/profiles/PendingScreen';
+import { Skeleton, SkeletonCard, SkeletonGroup } from '@/components/ui';
 import { useSelectedStudent } from '@/contexts/SelectedStudentContext';
 import { useMediaLibrary } from '@/hooks/media/useMediaLibrary';
 import { useCatalog } from '@/hooks/profiles/useCatalog';
@@ -23,14 +24,12 @@ export function MediaScreen() {
   }
 
   return (
-    <Screen title="Media" header="back" hasOfflineBanner={false}>
-      <QueryState<unknown>
-        query={libraryQuery.data ? catalogQuery : libraryQuery}
-        skeleton={<MediaSkeleton />}
-      >
-        {() => null}
-      </QueryState>
-    </Screen>
+    <PendingScreen
+      title="Media"
+      query={libraryQuery.data ? catalogQuery : libraryQuery}
+      skeleton={<MediaSkeleton />}
+      offlineMessage="Media and uploads need a connection."
+    />
   );
 }
 

@@ -1,6 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { ViewOnlyBanner } from '@/components/families/ViewOnlyBanner';
 import { ApplicationSheet } from '@/components/outreach/ApplicationSheet';
 import { ApplicationSummary } from '@/components/outreach/ApplicationSummary';
 import { DeadlinesCard } from '@/components/outreach/DeadlinesCard';
@@ -13,12 +14,12 @@ import {
   Screen,
   SkeletonCard,
   SkeletonGroup,
-  useConfirm,
-  useToast,
 } from '@/components/ui';
 import { useSelectedStudent } from '@/contexts/SelectedStudentContext';
-import { useCanChangeOutreach } from '@/hooks/outreach/useCanChangeOutreach';
+import { useCanChangeStudent } from '@/hooks/families/useCanChangeStudent';
 import { useOutreach, useOutreachMutations } from '@/hooks/outreach/useOutreach';
+import { useOfflineMessage } from '@/hooks/tracker/useOfflineMessage';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 
 export function ApplicationScreen({ route }: StaticScreenProps<{ applicationId: string }>) {
   const { applicationId } = route.params;
@@ -26,29 +27,33 @@ export function ApplicationScreen({ route }: StaticScreenProps<{ applicationId: 
   const { profileId, isUnder13 } = useSelectedStudent();
   const query = useOutreach(profileId);
   const { deleteApplication } = useOutreachMutations(profileId);
-  const canChange = useCanChangeOutreach();
-  const confirm = useConfirm();
-  const toast = useToast();
+  const canChange = useCanChangeStudent();
+  const runConfirmedAction = useConfirmedAction();
+  const offlineMessage = useOfflineMessage();
   const [isEditing, setIsEditing] = useState(false);
 
   const application = query.data?.applications.find(({ id }) => id === applicationId);
 
   async function removeSchool() {
-    const isConfirmed = await confirm({
-      title: 'Remove this school?',
-      message: 'Its notes and deadlines go too, and its share link stops working.',
-      confirmLabel: 'Remove',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
     const path = { profile_id: profileId, application_id: applicationId };
-    await deleteApplication.mutateAsync({ path }).then(navigation.goBack, toast.showError);
+    const isRemoved = await runConfirmedAction({
+      prompt: {
+        title: 'Remove this school?',
+        message: 'Its notes and deadlines go too, and its share link stops working.',
+        confirmLabel: 'Remove',
+        isDestructive: true,
+      },
+      perform: () => deleteApplication.mutateAsync({ path }),
+      successMessage: 'School removed.',
+    });
+    if (isRemoved && navigation.isFocused()) navigation.goBack();
   }
 
   return (
     <Screen
       header="back"
       title="Application"
+      offlineMessage={offlineMessage}
       onRefresh={query.refetch}
       headerRight={
         application &&
@@ -79,18 +84,20 @@ export function ApplicationScreen({ route }: StaticScreenProps<{ applicationId: 
         {({ shareBlocker }) =>
           application ? (
             <>
+              <ViewOnlyBanner />
               <ApplicationSummary application={application} />
               <DeadlinesCard application={application} />
               <ShareLinkCard application={application} blocker={shareBlocker} />
               {canChange && (
                 <Button label="Remove school" variant="dangerText" onPress={removeSchool} />
               )}
-              <ApplicationSheet
-                profileId={profileId}
-                application={application}
-                isOpen={isEditing}
-                onClose={() => setIsEditing(false)}
-              />
+              {isEditing && (
+                <ApplicationSheet
+                  profileId={profileId}
+                  application={application}
+                  onClose={() => setIsEditing(false)}
+                />
+              )}
             </>
           ) : (
             <EmptyState

@@ -13,6 +13,7 @@ export function IntroductionScreen({ route }: StaticScreenProps<{ applicationId:
     <Screen
       header="back"
       title="Introduction"
+      hasOfflineBanner={false}
       footer={query.data && <IntroductionActions introduction={query.data} />}
     >
       <QueryState

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { StudentSwitcher } from '@/components/families/StudentSwitcher';
-import { VISIBILITY_LABELS } from '@/components/profiles/labels';
+import { ViewOnlyBanner } from '@/components/families/ViewOnlyBanner';
+import { READ_ONLY_OFFLINE_MESSAGE, VISIBILITY_LABELS } from '@/components/profiles/labels';
 import { ProfileSummaryCard } from '@/components/profiles/ProfileSummaryCard';
 import { SectionListCard } from '@/components/profiles/SectionListCard';
-import { READ_ONLY_OFFLINE_MESSAGE, ViewOnlyBanner } from '@/components/profiles/ViewOnlyBanner';
 import {
   Chip,
   ListCard,
@@ -15,14 +15,11 @@ import {
   SkeletonRows,
 } from '@/components/ui';
 import { useSelectedStudent } from '@/contexts/SelectedStudentContext';
-import { useCatalog } from '@/hooks/profiles/useCatalog';
 import { useProfile } from '@/hooks/profiles/useProfile';
 
 export function ProfileScreen() {
   const navigation = useNavigation();
   const query = useProfile(useSelectedStudent().profileId);
-  // Loaded here so that the editors open at once, and offline.
-  useCatalog();
 
   return (
     <Screen
@@ -39,7 +36,7 @@ export function ProfileScreen() {
           const visibility = VISIBILITY_LABELS[profile.visibility];
           return (
             <>
-              <ViewOnlyBanner profile={profile} />
+              <ViewOnlyBanner />
               <ProfileSummaryCard profile={profile} />
               <SectionListCard profile={profile} />
               <ListCard>

@@ -1,8 +1,6 @@
-import * as Clipboard from 'expo-clipboard';
-import * as Linking from 'expo-linking';
 import { View } from 'react-native';
 
-import { Banner, Button, Card, ListCard, Screen, Text, useToast } from '@/components/ui';
+import { Banner, Button, Card, ListCard, Screen, Text } from '@/components/ui';
 import { buildSettings } from '@/config/buildSettings';
 import { useCopyText } from '@/hooks/useCopyText';
 import { useOpenUrl } from '@/hooks/useOpenUrl';

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { FamilyInvitationsCard } from '@/components/families/FamilyInvitationsCard';
 import { StudentSwitcher } from '@/components/families/StudentSwitcher';
+import { ViewOnlyBanner } from '@/components/families/ViewOnlyBanner';
 import { UnreadCard } from '@/components/messaging/UnreadCard';
 import { ProfileViewsCard } from '@/components/outreach/ProfileViewsCard';
 import { CompletenessCard } from '@/components/profiles/CompletenessCard';
@@ -47,14 +48,15 @@ export function HomeScreen() {
     >
       <StudentSwitcher />
       {!isChipInHeader && <View className="flex-row">{visibilityChip}</View>}
-      <FamilyInvitationsCard />
-      <ProgramInvitationsCard />
+      <ViewOnlyBanner />
       <CompletenessCard profileId={profileId} />
       <UpNextCard />
       <UnreadCard />
+      <FamilyInvitationsCard />
+      <ProgramInvitationsCard />
+      <LeaderCommentsCard profileId={profileId} />
       <ReminderPromptCard />
       <ProfileViewsCard profileId={profileId} />
-      <LeaderCommentsCard profileId={profileId} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import type { PickedMedia } from '@/adapters/media';
 import type { Limits, MediaKind } from '@/api/generated';
 import { formatFileSize } from '@/utils/numbers';
+import { capitalizeText } from '@/utils/text';
 
 export const MEDIA_MIME_TYPES = ['video/*', 'audio/*', 'image/*', 'application/pdf'];
 
@@ -79,5 +80,5 @@ export function suggestTitle(fileName: string): string {
     .replace(/\.[^.]+$/, '')
     .replace(/[_-]+/g, ' ')
     .trim();
-  return words.charAt(0).toUpperCase() + words.slice(1);
+  return capitalizeText(words);
 }

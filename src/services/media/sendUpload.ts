@@ -36,7 +36,8 @@ export async function sendUpload(
     if (status === 201) return { item: JSON.parse(body) };
 
     const error: ErrorResponse = JSON.parse(body);
-    return { failure: error.code };
+    const isTitleRefused = error.fields?.title === 'contains_contact_details';
+    return { failure: isTitleRefused ? 'contains_contact_details' : error.code };
   } catch {
     // A body that is not JSON comes from a proxy, so the API was not reached in that case either.
     return { failure: 'connection_lost' };

@@ -19,6 +19,8 @@ interface UploadQueueOptions {
   onUploaded(item: MediaResponse): void;
 }
 
+type FailureListener = (upload: UploadDetails) => void;
+
 /**
  * Sends one user's uploads, one at a time, whichever screen is open. An upload stays in the queue,
  * and in storage, until the server has accepted it or the user removes it.
@@ -28,6 +30,7 @@ export class UploadQueue {
   private activeTransfer: { uploadId: string; abortController: AbortController } | null = null;
   private isRunning = false;
   private readonly listeners = new Set<() => void>();
+  private readonly failureListeners = new Set<FailureListener>();
 
   constructor(private readonly options: UploadQueueOptions) {}
 
@@ -37,6 +40,11 @@ export class UploadQueue {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   };
+
+  subscribeToFailures(listener: FailureListener): () => void {
+    this.failureListeners.add(listener);
+    return () => this.failureListeners.delete(listener);
+  }
 
   /** Restores the previous run's uploads as failed, so that none uses mobile data unasked. */
   async start(): Promise<void> {
@@ -67,8 +75,8 @@ export class UploadQueue {
     void this.sendNextUpload();
   }
 
-  retryUpload(uploadId: string): void {
-    this.updateUpload(uploadId, { status: 'waiting', sentBytes: 0, failure: null });
+  retryUpload(uploadId: string, changes?: Pick<Upload, 'title'>): void {
+    this.updateUpload(uploadId, { ...changes, status: 'waiting', sentBytes: 0, failure: null });
     void this.sendNextUpload();
   }
 
@@ -111,6 +119,7 @@ export class UploadQueue {
       await this.removeUpload(upload.id);
     } else {
       this.updateUpload(upload.id, { status: 'failed', failure: result.failure });
+      this.failureListeners.forEach((listener) => listener(upload));
       await this.saveUploads(this.uploads);
     }
   }

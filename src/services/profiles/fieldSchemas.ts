@@ -1,15 +1,6 @@
 import { getYear } from 'date-fns';
 import { z } from 'zod';
 
-/** The `maxLength` of a generated string schema, for a text input. */
-export function getMaxLength(schema: z.ZodString): number | undefined {
-  return schema.maxLength ?? undefined;
-}
-
-export function createRequiredTextSchema(generatedSchema: z.ZodString, message: string) {
-  return z.string().trim().min(1, message).pipe(generatedSchema);
-}
-
 /** Parses typed digits within the bounds of `generatedSchema`. Every failure gives `message`. */
 export function createIntegerTextSchema(generatedSchema: z.ZodNumber, message: string) {
   return z

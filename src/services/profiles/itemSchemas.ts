@@ -7,8 +7,9 @@ import {
   zScheduleEventInput,
   zStatLineInput,
 } from '@/api/generated/zod.gen';
+import { addUrlScheme, createRequiredTextSchema } from '@/utils/textSchemas';
 
-import { createIntegerTextSchema, createRequiredTextSchema } from './fieldSchemas';
+import { createIntegerTextSchema } from './fieldSchemas';
 
 const yearSchema = createIntegerTextSchema(zAwardInput.shape.year, 'Enter a four-digit year.');
 
@@ -39,8 +40,7 @@ export const filmLinkSchema = zFilmLinkInput.extend({
   url: z
     .string()
     .trim()
-    // Few people type the scheme on a phone.
-    .transform((url) => (url.includes('://') ? url : `https://${url}`))
+    .transform(addUrlScheme)
     .pipe(
       z
         .string()

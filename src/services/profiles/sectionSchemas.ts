@@ -7,8 +7,9 @@ import {
   zBioUpdate,
   zExamScoreInput,
 } from '@/api/generated/zod.gen';
+import { createRequiredTextSchema } from '@/utils/textSchemas';
 
-import { createIntegerTextSchema, createRequiredTextSchema, listGradYears } from './fieldSchemas';
+import { createIntegerTextSchema, listGradYears } from './fieldSchemas';
 
 /** An unchanged year is always valid, so that a graduate can still save. */
 function createGradYearSchema(profile: ProfileDetail, catalog: Catalog) {
@@ -26,10 +27,16 @@ function createGradYearSchema(profile: ProfileDetail, catalog: Catalog) {
 }
 
 export function createBasicsSchema(profile: ProfileDetail, catalog: Catalog) {
-  return zBasicsUpdate.omit({ version: true }).extend({
-    displayName: createRequiredTextSchema(zBasicsUpdate.shape.displayName, 'Enter a name.'),
-    gradYear: createGradYearSchema(profile, catalog),
-  });
+  return zBasicsUpdate
+    .omit({ version: true })
+    .required()
+    .extend({
+      displayName: createRequiredTextSchema(
+        zBasicsUpdate.shape.displayName.unwrap(),
+        'Enter a name.',
+      ),
+      gradYear: createGradYearSchema(profile, catalog),
+    });
 }
 
 const gpaSchema = z

@@ -149,6 +149,42 @@ describe('Uploading', () => {
     expect(await screen.findByText('Getting it ready…')).toBeOnTheScreen();
   });
 
+  it('says that the phone is offline instead of offering Retry', async () => {
+    const app = await renderMediaScreen();
+    await startUpload(app);
+    const transfer = await app.waitForTransfer();
+
+    app.setOnline(false);
+    transfer.dropConnection();
+
+    expect(await screen.findByText(/You’re offline. It’s saved here/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Retry State semifinal' })).toBeNull();
+  });
+
+  it('is retried with a new title after the server refuses the old one', async () => {
+    const app = await renderMediaScreen();
+    await startUpload(app);
+    const refusal = { code: 'invalid_input', fields: { title: 'contains_contact_details' } };
+    (await app.waitForTransfer()).respond({ status: 422, body: JSON.stringify(refusal) });
+
+    await press('Retry State semifinal');
+    await fillField('Title', 'Semifinal');
+    await press('Save');
+
+    expect((await app.waitForTransfer(1)).request.fields.title).toBe('Semifinal');
+  });
+
+  it('reports its failure on another screen', async () => {
+    const app = await renderMediaScreen();
+    await startUpload(app);
+    const transfer = await app.waitForTransfer();
+    app.navigate('Tabs');
+
+    transfer.dropConnection();
+
+    expect(await screen.findByText(/“State semifinal” didn’t upload/)).toBeOnTheScreen();
+  });
+
   it('drops an interrupted upload that did reach the server', async () => {
     const app = await renderMediaScreen();
     await startUpload(app);

@@ -4,6 +4,7 @@ import * as Linking from 'expo-linking';
 import type { Outreach } from '@/api/generated';
 import { buildApplication, buildOutreach } from '@tests/support/factories/outreach';
 import { buildManagedStudent, buildParent, buildStudent } from '@tests/support/factories/users';
+import { returnToForeground } from '@tests/support/foreground';
 import { fillField, openTab, press } from '@tests/support/interactions';
 import { createFakeServer, renderApp } from '@tests/support/renderApp';
 
@@ -40,7 +41,23 @@ test('a retried school keeps its id', async () => {
 
   await waitFor(() => expect(server.listRequests(`PUT ${APPLICATION_ROUTE}`)).toHaveLength(2));
   const [first, second] = server.listRequests(`PUT ${APPLICATION_ROUTE}`);
-  expect(second.params).toEqual(first.params);
+  expect(second.requestLine).toBe(first.requestLine);
+});
+
+test('a change from another device does not replace a draft', async () => {
+  const application = buildApplication();
+  const { server } = await renderApplications({ applications: [application] });
+  await press(/^Lakeview College/);
+  await press('Edit school');
+  await fillField('Notes', 'Ask about housing.');
+  server.stub('GET /profiles/:id/outreach', () =>
+    buildOutreach({ applications: [{ ...application, contactName: 'Coach Rivera' }] }),
+  );
+
+  await returnToForeground();
+
+  await screen.findByText('Coach Rivera', { includeHiddenElements: true });
+  expect(screen.getByDisplayValue('Ask about housing.')).toBeOnTheScreen();
 });
 
 test('a minor without a parent is told why there is no link', async () => {
@@ -63,7 +80,7 @@ test('a view-only parent can turn a link off', async () => {
   await press('Turn off link');
   await press('Turn off');
 
-  expect(await screen.findByRole('button', { name: 'Create a link' })).toBeDisabled();
+  expect(await screen.findByText('There’s no link for this school.')).toBeOnTheScreen();
 });
 
 test('the introduction opens in the mail app with its text encoded', async () => {

@@ -6,7 +6,7 @@ import { registerDigestFetch } from '@/services/tracker/digests';
 import { createFakePush } from '@dev/fakePush';
 import type { FakeServer } from '@dev/fakeServer';
 import { buildStudent } from '@tests/support/factories/users';
-import { press, waitUntilGone } from '@tests/support/interactions';
+import { openTab, press, waitUntilGone } from '@tests/support/interactions';
 import { createFakeServer } from '@tests/support/renderApp';
 
 import { renderWithTasks } from './support';
@@ -129,6 +129,16 @@ describe('digest', () => {
     await renderWithTasks({ adapters: { pushGateway } });
 
     expect(await screen.findByRole('heading', { name: 'Tracker' })).toBeOnTheScreen();
+  });
+
+  test('switches from Applications to Tasks when it is tapped', async () => {
+    const { pushGateway } = await renderWithPush({ isGranted: true });
+    await openTab('Tracker');
+    await press('Applications', 'tab');
+
+    act(() => pushGateway.pressNotification());
+
+    expect(await screen.findByRole('tab', { name: 'Tasks', selected: true })).toBeOnTheScreen();
   });
 
   test('opens the tracker when it is tapped', async () => {

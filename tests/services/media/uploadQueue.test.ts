@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { subscribeToUnauthorized } from '@/api/client';
+import { setAccessToken, subscribeToUnauthorized } from '@/api/client';
 import type { UploadDetails } from '@/services/media/sendUpload';
 import { UploadQueue } from '@/services/media/uploadQueue';
 import { createFakeUploader } from '@tests/support/adapters/media';
@@ -76,6 +76,7 @@ describe('UploadQueue', () => {
   });
 
   it('ends the session and keeps the upload when the token is refused', async () => {
+    setAccessToken('expired-token');
     const { queue, uploader } = await startQueue(['a']);
     const onUnauthorized = jest.fn();
     const unsubscribe = subscribeToUnauthorized(onUnauthorized);

@@ -13,9 +13,9 @@ import {
 } from '@/components/ui';
 import { useIsReadOnly } from '@/hooks/profiles/useProfile';
 import { useSectionForm } from '@/hooks/profiles/useSectionForm';
-import { getMaxLength } from '@/services/profiles/fieldSchemas';
 import { academicsSchema } from '@/services/profiles/sectionSchemas';
 import { formatGpa } from '@/utils/numbers';
+import { getMaxLength } from '@/utils/textSchemas';
 
 import { FormEditorScreen } from './FormEditorScreen';
 import type { EditorProps } from './types';

@@ -7,9 +7,9 @@ import { useRefreshCurrentUser } from '@/hooks/accounts/useCurrentUserQuery';
 import { findDiscipline } from '@/hooks/profiles/useCatalog';
 import { useIsReadOnly } from '@/hooks/profiles/useProfile';
 import { useSectionForm } from '@/hooks/profiles/useSectionForm';
-import { getMaxLength } from '@/services/profiles/fieldSchemas';
 import { createBasicsSchema } from '@/services/profiles/sectionSchemas';
 import { invalidateTasks } from '@/services/tracker/taskCache';
+import { getMaxLength } from '@/utils/textSchemas';
 
 import { listDisciplineOptions, TEAM_CATEGORY_LABELS, TRACK_LABELS } from '../labels';
 import { StateField } from '../StateField';
@@ -60,7 +60,7 @@ export function BasicsEditor({ title, profile, catalog, focus }: EditorProps) {
         name="displayName"
         label="Name"
         autoCapitalize="words"
-        maxLength={getMaxLength(zBasicsUpdate.shape.displayName)}
+        maxLength={getMaxLength(zBasicsUpdate.shape.displayName.unwrap())}
         editable={!isReadOnly}
       />
       <SelectField
@@ -102,7 +102,7 @@ export function BasicsEditor({ title, profile, catalog, focus }: EditorProps) {
         label="School"
         isOptional
         autoCapitalize="words"
-        maxLength={getMaxLength(zBasicsUpdate.shape.schoolName)}
+        maxLength={getMaxLength(zBasicsUpdate.shape.schoolName.unwrap())}
         editable={!isReadOnly}
       />
       <FormTextField
@@ -110,7 +110,7 @@ export function BasicsEditor({ title, profile, catalog, focus }: EditorProps) {
         label="City"
         autoCapitalize="words"
         textContentType="addressCity"
-        maxLength={getMaxLength(zBasicsUpdate.shape.city)}
+        maxLength={getMaxLength(zBasicsUpdate.shape.city.unwrap())}
         autoFocus={focus === 'location'}
         editable={!isReadOnly}
       />

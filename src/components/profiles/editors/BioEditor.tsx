@@ -2,8 +2,8 @@ import { updateBioSection } from '@/api/generated';
 import { FormTextField } from '@/components/ui';
 import { useIsReadOnly } from '@/hooks/profiles/useProfile';
 import { useSectionForm } from '@/hooks/profiles/useSectionForm';
-import { getMaxLength } from '@/services/profiles/fieldSchemas';
 import { bioSchema } from '@/services/profiles/sectionSchemas';
+import { getMaxLength } from '@/utils/textSchemas';
 
 import { FormEditorScreen } from './FormEditorScreen';
 import type { EditorProps } from './types';

@@ -1,10 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import type { ProfileDetail, SectionName } from '@/api/generated';
+import { ViewOnlyBanner } from '@/components/families/ViewOnlyBanner';
 import { Screen } from '@/components/ui';
 
 import { GuidedPromptCard } from '../GuidedPromptCard';
-import { READ_ONLY_OFFLINE_MESSAGE, ViewOnlyBanner } from '../ViewOnlyBanner';
+import { READ_ONLY_OFFLINE_MESSAGE } from '../labels';
 
 interface EditorScreenProps extends PropsWithChildren {
   title: string;
@@ -22,7 +23,7 @@ export function EditorScreen({ title, profile, section, footer, children }: Edit
       offlineMessage={READ_ONLY_OFFLINE_MESSAGE}
       footer={profile.canEdit ? footer : undefined}
     >
-      <ViewOnlyBanner profile={profile} />
+      <ViewOnlyBanner />
       <GuidedPromptCard profileId={profile.id} section={section} />
       {children}
     </Screen>

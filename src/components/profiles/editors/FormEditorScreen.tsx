@@ -3,7 +3,7 @@ import type { PropsWithChildren } from 'react';
 
 import { getErrorMessage } from '@/api/errors';
 import type { ProfileDetail, SectionName } from '@/api/generated';
-import { Banner, Button, ErrorBanner, Form } from '@/components/ui';
+import { Banner, Button, ErrorBanner, FieldErrorsBanner, Form } from '@/components/ui';
 import { useIsReadOnly } from '@/hooks/profiles/useProfile';
 import { isConflictError } from '@/hooks/profiles/useSaveSection';
 import type { SectionFormState } from '@/hooks/profiles/useSectionForm';
@@ -23,8 +23,6 @@ export function FormEditorScreen<Values extends FormikValues>({
   ...screenProps
 }: FormEditorScreenProps<Values>) {
   const isReadOnly = useIsReadOnly(screenProps.profile);
-  // The invalid field can be scrolled out of view, so the footer says why nothing was saved.
-  const hasFieldErrors = form.submitCount > 0 && !form.isValid;
 
   const footer = (
     <>
@@ -38,7 +36,7 @@ export function FormEditorScreen<Values extends FormikValues>({
       ) : (
         <ErrorBanner error={form.submitError} />
       )}
-      {hasFieldErrors && <Banner tone="danger" message="Not saved yet. Check the field in red." />}
+      <FieldErrorsBanner form={form} />
       <Button label="Save" onPress={form.submitForm} isDisabled={isReadOnly} />
     </>
   );

@@ -5,9 +5,9 @@ import { z } from 'zod';
 import { zBasicsUpdate } from '@/api/generated/zod.gen';
 import { Chip, ChipRow, FieldFrame, FormSheet, FormTextField } from '@/components/ui';
 import { useZodForm } from '@/hooks/useZodForm';
-import { createRequiredTextSchema, getMaxLength } from '@/services/profiles/fieldSchemas';
+import { createRequiredTextSchema, getMaxLength } from '@/utils/textSchemas';
 
-const positionSchema = zBasicsUpdate.shape.positionOrFocus.element;
+const positionSchema = zBasicsUpdate.shape.positionOrFocus.unwrap().element;
 const customPositionSchema = z.object({
   position: createRequiredTextSchema(positionSchema, 'Type a name.'),
 });
@@ -43,6 +43,13 @@ export function PositionsField({
     },
   });
 
+  function getHint() {
+    if (isReadOnly) return positions.length === 0 ? 'None picked yet.' : undefined;
+    return isFull
+      ? `That’s ${maxCount}. Remove one to pick another.`
+      : 'Pick your strongest first.';
+  }
+
   function togglePosition(position: string) {
     if (positions.includes(position))
       void setValue(positions.filter((other) => other !== position));
@@ -54,9 +61,7 @@ export function PositionsField({
       label={label}
       // The server reports an invalid item under its index, which Formik stores in an array.
       error={[error].flat().find(Boolean)}
-      hint={
-        isFull ? `That’s ${maxCount}. Remove one to pick another.` : 'Pick your strongest first.'
-      }
+      hint={getHint()}
     >
       <ChipRow>
         {choices.map((position) => (

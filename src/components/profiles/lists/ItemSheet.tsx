@@ -8,7 +8,10 @@ import { getItemFieldErrors } from '@/services/profiles/itemErrors';
 
 import type { Identified, ItemFieldsProps, ListDefinition } from './types';
 
-interface ItemSheetProps<Input extends Identified, Item extends Input> extends ItemFieldsProps {
+interface ItemSheetProps<
+  Input extends Partial<Identified>,
+  Item extends Input & Identified,
+> extends ItemFieldsProps {
   list: ListDefinition<Input, Item>;
   /** Null adds an item. */
   item: Item | null;
@@ -19,7 +22,7 @@ interface ItemSheetProps<Input extends Identified, Item extends Input> extends I
  * Adds, edits or deletes one item. Mount it for each edit. Its change is applied to the latest
  * list, so a save after a conflict keeps the other person's items.
  */
-export function ItemSheet<Input extends Identified, Item extends Input>({
+export function ItemSheet<Input extends Partial<Identified>, Item extends Input & Identified>({
   list,
   item,
   profile,

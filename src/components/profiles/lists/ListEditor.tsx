@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Banner, Button, EmptyState, ListCard, ListRow } from '@/components/ui';
+import { Banner, Button, Card, EmptyState, ListCard, ListRow } from '@/components/ui';
 import { useIsReadOnly } from '@/hooks/profiles/useProfile';
 import { groupItems } from '@/services/profiles/sections';
 
@@ -9,11 +9,14 @@ import type { EditorProps } from '../editors/types';
 import { ItemSheet } from './ItemSheet';
 import type { Identified, ListDefinition } from './types';
 
-interface ListEditorProps<Input extends Identified, Item extends Input> extends EditorProps {
+interface ListEditorProps<
+  Input extends Partial<Identified>,
+  Item extends Input & Identified,
+> extends EditorProps {
   list: ListDefinition<Input, Item>;
 }
 
-export function ListEditor<Input extends Identified, Item extends Input>({
+export function ListEditor<Input extends Partial<Identified>, Item extends Input & Identified>({
   list,
   title,
   profile,
@@ -42,7 +45,11 @@ export function ListEditor<Input extends Identified, Item extends Input>({
 
   return (
     <EditorScreen title={title} profile={profile} section={list.section} footer={footer}>
-      {items.length === 0 && <EmptyState {...list.empty} isCompact />}
+      {items.length === 0 && (
+        <Card>
+          <EmptyState {...list.empty} isCompact />
+        </Card>
+      )}
       {groupItems(items, (item) => list.getGroupTitle?.(item) ?? '').map((group) => (
         <ListCard key={group.title} title={group.title}>
           {group.items.map((item) => (

@@ -3,8 +3,8 @@ import { getYear } from 'date-fns';
 import { updateAwardsSection, type AwardInput, type AwardResponse } from '@/api/generated';
 import { zAwardInput } from '@/api/generated/zod.gen';
 import { FormTextField } from '@/components/ui';
-import { getMaxLength } from '@/services/profiles/fieldSchemas';
 import { awardSchema } from '@/services/profiles/itemSchemas';
+import { getMaxLength } from '@/utils/textSchemas';
 
 import type { ItemFieldsProps, ListDefinition } from './types';
 import { YearField } from './YearField';

@@ -3,8 +3,8 @@ import { getYear } from 'date-fns';
 import { updateCreditsSection, type CreditInput, type CreditResponse } from '@/api/generated';
 import { zCreditInput } from '@/api/generated/zod.gen';
 import { FormTextField } from '@/components/ui';
-import { getMaxLength } from '@/services/profiles/fieldSchemas';
 import { creditSchema } from '@/services/profiles/itemSchemas';
+import { getMaxLength } from '@/utils/textSchemas';
 
 import type { ListDefinition } from './types';
 import { YearField } from './YearField';

@@ -7,8 +7,8 @@ import {
 } from '@/api/generated';
 import { zScheduleEventInput } from '@/api/generated/zod.gen';
 import { FormDateField, FormTextField } from '@/components/ui';
-import { getMaxLength } from '@/services/profiles/fieldSchemas';
 import { eventSchema } from '@/services/profiles/itemSchemas';
+import { getMaxLength } from '@/utils/textSchemas';
 
 import { describeEvent } from '../view/describeEvent';
 import type { ListDefinition } from './types';

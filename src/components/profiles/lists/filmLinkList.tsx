@@ -1,8 +1,8 @@
 import { updateMediaSection, type FilmLinkInput, type FilmLinkResponse } from '@/api/generated';
 import { zFilmLinkInput } from '@/api/generated/zod.gen';
 import { FormTextField } from '@/components/ui';
-import { getMaxLength } from '@/services/profiles/fieldSchemas';
 import { filmLinkSchema } from '@/services/profiles/itemSchemas';
+import { getMaxLength } from '@/utils/textSchemas';
 
 import type { ListDefinition } from './types';
 
@@ -23,7 +23,7 @@ function FilmLinkFields() {
         keyboardType="url"
         autoCapitalize="none"
         autoCorrect={false}
-        maxLength={zFilmLinkInput.shape.url.maxLength ?? undefined}
+        maxLength={getMaxLength(zFilmLinkInput.shape.url)}
       />
     </>
   );

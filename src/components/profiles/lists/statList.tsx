@@ -11,8 +11,8 @@ import {
 import { zStatLineInput } from '@/api/generated/zod.gen';
 import { Chip, ChipRow, FormSwitchRow, FormTextField, Icon } from '@/components/ui';
 import { findDiscipline } from '@/hooks/profiles/useCatalog';
-import { getMaxLength } from '@/services/profiles/fieldSchemas';
 import { statSchema } from '@/services/profiles/itemSchemas';
+import { getMaxLength } from '@/utils/textSchemas';
 
 import type { ItemFieldsProps, ListDefinition } from './types';
 

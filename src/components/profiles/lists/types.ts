@@ -16,7 +16,10 @@ export interface ItemFieldsProps {
 }
 
 /** Describes a list section. `Input` is an item as it is sent, and `Item` as it is received. */
-export interface ListDefinition<Input extends Identified, Item extends Input> {
+export interface ListDefinition<
+  Input extends Partial<Identified>,
+  Item extends Input & Identified,
+> {
   section: SectionName;
   /** Completes "Add …" and "Delete this …?". */
   noun: string;

@@ -1,8 +1,8 @@
-import * as Linking from 'expo-linking';
 import { View } from 'react-native';
 
 import type { FilmLinkResponse, ProfileView, StatLineResponse } from '@/api/generated';
-import { ListRow, Text, useToast } from '@/components/ui';
+import { ListRow, Text } from '@/components/ui';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { groupItems } from '@/services/profiles/sections';
 
 import { describeEvent } from './describeEvent';
@@ -92,9 +92,7 @@ function StatRow({ line }: { line: StatLineResponse }) {
 }
 
 function FilmLinkRow({ link }: { link: FilmLinkResponse }) {
-  const toast = useToast();
-  const openLink = () =>
-    Linking.openURL(link.url).catch(() => toast.showError('We couldn’t open that link.'));
+  const openUrl = useOpenUrl();
 
   return (
     <ListRow
@@ -102,7 +100,7 @@ function FilmLinkRow({ link }: { link: FilmLinkResponse }) {
       title={link.title}
       subtitle={link.host}
       accessibilityLabel={`${link.title}, opens ${link.host} outside Marquee`}
-      onPress={() => void openLink()}
+      onPress={() => openUrl(link.url)}
     />
   );
 }

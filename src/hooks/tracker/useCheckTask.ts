@@ -2,7 +2,8 @@ import { useCallback } from 'react';
 
 import type { TaskStatus } from '@/api/generated';
 import { useToast } from '@/components/ui';
-import { useSetTaskStatus } from '@/hooks/tracker/useSetTaskStatus';
+
+import { useSetTaskStatus } from './useSetTaskStatus';
 
 export type CheckTask = (taskId: string, isChecked: boolean) => void;
 
