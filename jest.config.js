@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGES = [
   'expo',
   '@expo',
   '@gorhom',
+  '@notifee',
   '@shopify/flash-list',
   'nativewind',
   'react-error-boundary',

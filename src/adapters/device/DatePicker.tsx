@@ -44,6 +44,7 @@ function AndroidDatePicker(props: DatePickerProps) {
       minimumDate,
       maximumDate,
       onValueChange: (_event, date) => (mode === 'date' ? onConfirm(date) : openTimeDialog(date)),
+      onError: onCancel,
       onDismiss: onCancel,
     });
   });
