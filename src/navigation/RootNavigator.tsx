@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Fragment, useState, type ComponentType } from 'react';
 
 import type { Me } from '@/api/generated';
+import { SheetProvider } from '@/components/ui';
 import { SignInCodeScreen } from '@/screens/auth/SignInCodeScreen';
 import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
 import { AddStudentScreen } from '@/screens/families/AddStudentScreen';
@@ -78,7 +78,7 @@ export function RootNavigator({ user }: { user: Me | null }) {
       onReady={() => setIsReady(true)}
     >
       <Services>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             {renderEntryScreens(user)}
             {user && renderFeatureScreens(user)}
@@ -86,7 +86,7 @@ export function RootNavigator({ user }: { user: Me | null }) {
             <Stack.Screen name="Terms" component={TermsScreen} />
             <Stack.Screen name="Support" component={SupportScreen} />
           </Stack.Navigator>
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </Services>
       {isReady && <PendingLinkHandler user={user} />}
     </NavigationContainer>

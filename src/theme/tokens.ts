@@ -49,7 +49,13 @@ export const spacing = { gutter: 16, card: 14 } as const;
 
 export const radii = { card: 28, poster: 18, button: 14, input: 12 } as const;
 
-export const sizes = { control: 52, touchTarget: 44, ring: 74 } as const;
+export const sizes = {
+  control: 52,
+  touchTarget: 44,
+  ring: 74,
+  /** Leaves room for a focused field's error message above the keyboard. */
+  focusedFieldMargin: 40,
+} as const;
 
 /** In milliseconds. */
 export const durations = { fill: 600, slide: 300, fade: 200 } as const;

@@ -44,6 +44,7 @@ export * from './overlays/ActionSheet';
 export * from './overlays/ConfirmProvider';
 export * from './overlays/FormSheet';
 export * from './overlays/Sheet';
+export { SheetProvider } from './overlays/SheetProvider';
 export * from './overlays/ToastProvider';
 export * from './states/Banner';
 export * from './states/CardQueryState';

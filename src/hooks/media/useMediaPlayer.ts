@@ -14,7 +14,9 @@ export function useMediaPlayer(url: string) {
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: player.playing });
 
-  useEffect(() => player.play(), [player]);
+  useEffect(() => {
+    player.play();
+  }, [player]);
   useEffect(() => {
     if (!isFocused) player.pause();
   }, [isFocused, player]);

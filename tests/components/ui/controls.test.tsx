@@ -57,6 +57,14 @@ describe('SelectField', () => {
     expect(onChange.mock.calls).toEqual([[0]]);
   });
 
+  it('exposes the selected option as a checked radio button', async () => {
+    render(<SelectField label="Start" options={options} value={3} onChange={jest.fn()} />);
+
+    await press('Start');
+
+    expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('Lane 3');
+  });
+
   it('narrows a long list to the search text', async () => {
     render(<SelectField label="Start" options={options} value={null} onChange={jest.fn()} />);
     await press('Start');

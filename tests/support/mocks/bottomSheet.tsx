@@ -1,52 +1,19 @@
-import {
-  useImperativeHandle,
-  useState,
-  type ComponentType,
-  type PropsWithChildren,
-  type Ref,
-} from 'react';
-import { ScrollView, TextInput, View } from 'react-native';
+import { useImperativeHandle, useState, type PropsWithChildren, type Ref } from 'react';
+import { View } from 'react-native';
+import { Portal } from 'react-native-paper';
 
-// The package's own mock renders a modal's content while it is closed, and never calls onDismiss.
+// The package's own mock renders a modal's content while it is closed, and outside any portal.
 
 interface ModalProps extends PropsWithChildren {
-  ref?: Ref<{ present(): void; dismiss(): void }>;
-  footerComponent?: ComponentType;
-  onDismiss?: () => void;
+  ref?: Ref<{ present(): void }>;
 }
 
-export function BottomSheetModal({
-  ref,
-  footerComponent: Footer,
-  onDismiss,
-  children,
-}: ModalProps) {
+export function BottomSheetModal({ ref, children }: ModalProps) {
   const [isPresented, setIsPresented] = useState(false);
+  useImperativeHandle(ref, () => ({ present: () => setIsPresented(true) }));
 
-  useImperativeHandle(ref, () => ({
-    present: () => setIsPresented(true),
-    dismiss() {
-      setIsPresented(false);
-      if (isPresented) onDismiss?.();
-    },
-  }));
-
-  if (!isPresented) return null;
-  return (
-    <View>
-      {children}
-      {Footer && <Footer />}
-    </View>
-  );
+  return isPresented && <Portal>{children}</Portal>;
 }
 
-function Passthrough({ children }: PropsWithChildren) {
-  return children;
-}
-
-export const BottomSheetModalProvider = Passthrough;
-export const BottomSheetFooter = Passthrough;
-export const BottomSheetBackdrop = Passthrough;
-export const BottomSheetScrollView = ScrollView;
-export const BottomSheetTextInput = TextInput;
+export const BottomSheetModalProvider = Portal.Host;
 export const BottomSheetView = View;

@@ -53,6 +53,7 @@ export function IconButton({
       role="button"
       aria-label={label}
       aria-busy={isBusy}
+      accessibilityValue={badgeCount > 0 ? { text: String(badgeCount) } : undefined}
       accessibilityState={{ selected: isSelected }}
       disabled={isDisabled || isBusy}
       onPress={handlePress}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import ModalSelector, { type IOption } from 'react-native-modal-selector';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -41,11 +41,16 @@ export function OptionSelector<Value extends string | number>({
     option.label.toLowerCase().includes(searchText.trim().toLowerCase()),
   );
 
+  function handleSelect(selectedValue: Value) {
+    onClose();
+    onSelect(selectedValue);
+  }
+
   return (
     <ModalSelector
       visible
       animationType="fade"
-      data={buildRows(matches, value)}
+      data={buildRows(matches, value, handleSelect)}
       customSelector={<View />}
       header={
         <View className="gap-3 px-2.5 pb-2 pt-3">
@@ -58,16 +63,11 @@ export function OptionSelector<Value extends string | number>({
           {matches.length === 0 && <Text color="textMuted">Nothing matches that.</Text>}
         </View>
       }
-      onChange={(row: IOption) => {
-        onClose();
-        onSelect(row.value);
-      }}
       closeOnChange={false}
       onModalClose={onClose}
-      listItemAccessible
-      cancelButtonAccessible
+      passThruProps={{ importantForAccessibility: 'no' }}
       cancelText="Cancel"
-      cancelButtonAccessibilityLabel="Cancel"
+      cancelTextPassThruProps={{ role: 'button' }}
       touchableActiveOpacity={0.7}
       style={styles.anchor}
       overlayStyle={{
@@ -87,21 +87,30 @@ export function OptionSelector<Value extends string | number>({
   );
 }
 
-function buildRows<Value>(options: SelectOption<Value>[], selectedValue: unknown): IOption[] {
+/** Each row is a control of its own: the library's have no role, and all but one hide from TalkBack. */
+function buildRows<Value>(
+  options: SelectOption<Value>[],
+  selectedValue: unknown,
+  onSelect: (value: Value) => void,
+): IOption[] {
   return options.flatMap(({ value, label, group }, index) => {
     const isSelected = value === selectedValue;
     const row: IOption = {
       key: `option:${value}`,
-      value,
       label,
-      accessibilityLabel: isSelected ? `${label}, selected` : label,
       component: (
-        <View className="flex-row items-center gap-3">
+        <Pressable
+          role="radio"
+          aria-label={label}
+          aria-checked={isSelected}
+          onPress={() => onSelect(value)}
+          className="min-h-[48px] flex-row items-center gap-3 py-2 active:opacity-70"
+        >
           <Text variant="bodyMedium" color={isSelected ? 'accentText' : 'text'} className="flex-1">
             {label}
           </Text>
           {isSelected && <Icon name="checkmark-circle" color="accentText" />}
-        </View>
+        </Pressable>
       ),
     };
     const startsGroup = group && group !== options[index - 1]?.group;
@@ -113,12 +122,7 @@ const styles = StyleSheet.create({
   anchor: { position: 'absolute' },
   overlay: { backgroundColor: colors.scrim, paddingHorizontal: spacing.gutter },
   list: { backgroundColor: colors.surface, borderRadius: radii.card, padding: 10 },
-  option: {
-    minHeight: 48,
-    justifyContent: 'center',
-    paddingHorizontal: 0,
-    borderBottomColor: colors.outline,
-  },
+  option: { padding: 0, borderBottomColor: colors.outline },
   section: { paddingHorizontal: 0, paddingTop: 16, paddingBottom: 4, borderBottomWidth: 0 },
   sectionText: { ...typography.captionStrong, color: colors.accentText, textAlign: 'left' },
   cancel: {

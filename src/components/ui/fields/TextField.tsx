@@ -53,6 +53,8 @@ export function TextField({
         )}
         <TextInput
           aria-label={label}
+          // `aria-live` on the message announces it on Android only.
+          accessibilityHint={error ?? hint}
           value={text}
           onChangeText={handleChangeText}
           onFocus={(event) => {

@@ -8,7 +8,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 import { OfflineBanner } from '../states/Banner';
 import { BackHeader, LargeHeader } from './ScreenHeader';
@@ -16,8 +16,6 @@ import { useRefreshControl } from './useRefreshControl';
 
 const FOOTER_PADDING = 12;
 const CONTENT_END_PADDING = 24;
-/** Leaves room for a focused field's error message above the keyboard. */
-const FOCUSED_FIELD_MARGIN = 40;
 
 interface BodyProps extends PropsWithChildren {
   /** Pinned below the content and above the keyboard. */
@@ -92,7 +90,7 @@ function ScrollLayout({ top, footer, onRefresh, isFullBleed, children }: LayoutP
     <>
       {top}
       <KeyboardAwareScrollView
-        bottomOffset={FOCUSED_FIELD_MARGIN + (footer ? footerHeight : 0)}
+        bottomOffset={sizes.focusedFieldMargin + (footer ? footerHeight : 0)}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         refreshControl={refreshControl}

@@ -1,11 +1,13 @@
 import { createContext, useCallback, useState, type PropsWithChildren } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { useRequiredContext } from '@/utils/useRequiredContext';
 
 import { Button } from '../basics/Button';
 import { Text } from '../basics/Text';
+
+const MAX_HEIGHT_FRACTION = 0.8;
 
 export interface ConfirmOptions {
   title: string;
@@ -67,13 +69,17 @@ interface ConfirmDialogProps {
 
 function ConfirmDialog({ options, onAnswer }: ConfirmDialogProps) {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive } = options;
+  const { height: windowHeight } = useWindowDimensions();
+  // On iOS, Paper resolves a percentage against the dialog's own height, which clips the message.
+  const maxHeight = windowHeight * MAX_HEIGHT_FRACTION;
+
   return (
     <Portal>
       <Modal
         visible
         onDismiss={() => onAnswer(false)}
         overlayAccessibilityLabel="Close dialog"
-        contentContainerStyle={{ margin: 24, maxHeight: '90%', boxShadow: 'none' }}
+        contentContainerStyle={{ margin: 24, maxHeight, boxShadow: 'none' }}
       >
         <View
           role="alertdialog"

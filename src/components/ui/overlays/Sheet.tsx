@@ -3,15 +3,15 @@ import {
   BottomSheetView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import {
-  BackHandler,
-  Keyboard,
-  Pressable,
-  ScrollView,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+  useCallback,
+  useEffect,
+  useId,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { BackHandler, Keyboard, Pressable, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,6 +21,8 @@ import { colors, radii, spacing } from '@/theme';
 import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
 import { IsInSheetContext } from './SheetContext';
+import { useSheetStack } from './SheetProvider';
+import { SheetScrollView } from './SheetScrollView';
 
 /** The handle's height plus the strip of backdrop that stays visible above the tallest sheet. */
 const TOP_CLEARANCE = 48;
@@ -43,9 +45,13 @@ export function Sheet({ isOpen, ...props }: SheetProps) {
 }
 
 function PresentedSheet({ canSwipeToClose = true, ...props }: Omit<SheetProps, 'isOpen'>) {
+  const sheetId = useId();
+  const { pushSheet } = useSheetStack();
   const modalRef = useRef<BottomSheetModal>(null);
   const onCloseRef = useRef<(() => void) | null>(null);
   const requestClose = useCallback(() => onCloseRef.current?.(), []);
+
+  useEffect(() => pushSheet(sheetId), [pushSheet, sheetId]);
 
   useEffect(() => {
     onCloseRef.current = props.onClose;
@@ -89,7 +95,7 @@ function PresentedSheet({ canSwipeToClose = true, ...props }: Omit<SheetProps, '
       handleComponent={Handle}
     >
       <BottomSheetView>
-        <SheetContent {...props} />
+        <SheetContent {...props} sheetId={sheetId} />
       </BottomSheetView>
     </BottomSheetModal>
   );
@@ -122,7 +128,12 @@ function Backdrop({
   );
 }
 
-function SheetContent({ title, subtitle, footer, onClose, children }: Omit<SheetProps, 'isOpen'>) {
+interface SheetContentProps extends Omit<SheetProps, 'isOpen'> {
+  sheetId: string;
+}
+
+function SheetContent({ sheetId, title, subtitle, footer, onClose, children }: SheetContentProps) {
+  const { topSheetId } = useSheetStack();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
@@ -131,8 +142,9 @@ function SheetContent({ title, subtitle, footer, onClose, children }: Omit<Sheet
     <IsInSheetContext value>
       <View
         role="dialog"
-        aria-modal
+        aria-modal={sheetId === topSheetId}
         aria-label={title}
+        aria-hidden={sheetId !== topSheetId}
         onAccessibilityEscape={onClose}
         style={{
           maxHeight: windowHeight - insets.top - TOP_CLEARANCE,
@@ -159,12 +171,7 @@ function SheetContent({ title, subtitle, footer, onClose, children }: Omit<Sheet
             onPress={onClose}
           />
         </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="gap-4 px-gutter py-1"
-        >
-          {children}
-        </ScrollView>
+        <SheetScrollView isKeyboardVisible={keyboardHeight > 0}>{children}</SheetScrollView>
         {footer ? <View className="gap-2 px-gutter pt-3">{footer}</View> : null}
       </View>
     </IsInSheetContext>
