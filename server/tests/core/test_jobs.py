@@ -22,7 +22,8 @@ def test_stopped_broker_is_not_retried(monkeypatch):
     delays = []
     monkeypatch.setattr("kombu.utils.functional.sleep", delays.append)
 
-    publish_job(create_job(find_free_port()), ())
+    with capture_logs():
+        publish_job(create_job(find_free_port()), ())
 
     assert delays == []
 
