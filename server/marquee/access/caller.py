@@ -7,7 +7,7 @@ from typing import Annotated
 from uuid import UUID
 
 import jwt
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import bindparam, select, update
 from sqlalchemy.orm import Session
@@ -21,6 +21,8 @@ from marquee.models.users import AuthSession, Role, User, UserStatus
 
 TOKEN_ALGORITHM = "HS256"
 ACTIVITY_RESOLUTION = timedelta(hours=1)
+# The phone calls this every few hours by itself, so it must not update `last_active_at`.
+BACKGROUND_FETCH_PATH = "/me/digest/claim"
 
 CALLER_STATEMENT = (
     select(
@@ -73,13 +75,13 @@ def decode_token(token: str) -> UUID:
         raise UnauthorizedError("Bearer token is invalid or expired") from error
 
 
-def load_caller(session: Session, session_id: UUID) -> Caller:
+def load_caller(session: Session, session_id: UUID, *, is_user_activity: bool = True) -> Caller:
     now = get_now()
     parameters = {"session_id": session_id, "now": now}
     row = session.connection().execute(CALLER_STATEMENT, parameters).one_or_none()
     if row is None:
         raise UnauthorizedError("Session has ended")
-    if now - row.last_active_at > ACTIVITY_RESOLUTION:
+    if is_user_activity and now - row.last_active_at > ACTIVITY_RESOLUTION:
         session.execute(update(User).where(User.id == row.id).values(last_active_at=now))
     return Caller(row.id, session_id, row.role, row.email, row.display_name, row.organization_id)
 
@@ -97,8 +99,9 @@ async def get_session_id(credentials: BearerCredentials) -> UUID:
 SessionId = Annotated[UUID, Depends(get_session_id)]
 
 
-def get_current_user(session_id: SessionId, session: DatabaseSession) -> Caller:
-    return load_caller(session, session_id)
+def get_current_user(request: Request, session_id: SessionId, session: DatabaseSession) -> Caller:
+    is_user_activity = request.scope["path"] != BACKGROUND_FETCH_PATH
+    return load_caller(session, session_id, is_user_activity=is_user_activity)
 
 
 async def get_streaming_user(session_id: SessionId) -> Caller:
