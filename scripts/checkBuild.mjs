@@ -14,6 +14,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 const PREBUILD_INPUTS = ['app.config.ts', 'app.json', 'assets', 'package.json', 'plugins'];
+const MAX_BUNDLE_MEGABYTES = 6;
 const EXPO_CLI = path.resolve('node_modules/.bin/expo');
 
 const releaseEnvironment = {
@@ -60,8 +61,12 @@ function checkHermesBundle(platform, outputDirectory) {
   const styleSheet = sourcesContent[sources.findIndex((source) => source.includes('/.cache/'))];
   assert.match(styleSheet, /bg-accent/, `The ${platform} bundle has no NativeWind styles.`);
 
-  const sizeMegabytes = (statSync(bundlePath).size / 2 ** 20).toFixed(1);
-  console.log(`${platform}: ${sizeMegabytes} MB of Hermes bytecode, nothing from dev/`);
+  const sizeMegabytes = statSync(bundlePath).size / 2 ** 20;
+  assert.ok(
+    sizeMegabytes <= MAX_BUNDLE_MEGABYTES,
+    `The ${platform} bundle is ${sizeMegabytes} MB, over the limit of ${MAX_BUNDLE_MEGABYTES} MB.`,
+  );
+  console.log(`${platform}: ${sizeMegabytes.toFixed(2)} MB of Hermes bytecode, nothing from dev/`);
 }
 
 function checkPrebuild(projectDirectory) {
@@ -72,8 +77,15 @@ function checkPrebuild(projectDirectory) {
   runExpo(['prebuild', projectDirectory, '--no-install']);
 
   const readProjectFile = (name) => readFileSync(path.join(projectDirectory, name), 'utf8');
-  assert.match(readProjectFile('ios/Marquee/Info.plist'), /NSPhotoLibraryUsageDescription/);
-  assert.match(readProjectFile('android/app/src/main/AndroidManifest.xml'), /scheme="marquee"/);
+  const infoPlist = readProjectFile('ios/Marquee/Info.plist');
+  assert.match(infoPlist, /NSPhotoLibraryUsageDescription/);
+  assert.match(infoPlist, /BGTaskSchedulerPermittedIdentifiers/);
+  assert.doesNotMatch(infoPlist, /NS(Camera|Microphone)UsageDescription/);
+
+  const androidManifest = readProjectFile('android/app/src/main/AndroidManifest.xml');
+  assert.match(androidManifest, /scheme="marquee"/);
+  assert.match(androidManifest, /allowBackup="false"/);
+  assert.doesNotMatch(androidManifest, /usesCleartextTraffic="true"/);
   assert.match(readProjectFile('android/gradle.properties'), /@notifee\/react-native/);
   console.log('prebuild: generated the iOS and Android projects');
 }
