@@ -34,7 +34,7 @@ export function LargeHeader({ title, eyebrow, right }: LargeHeaderProps) {
     <View className="min-h-[68px] flex-row items-center gap-3 px-gutter py-3">
       <View className="flex-1">
         {eyebrow ? (
-          <Text color="textMuted" numberOfLines={1}>
+          <Text color="textMuted" numberOfLines={2}>
             {eyebrow}
           </Text>
         ) : null}
