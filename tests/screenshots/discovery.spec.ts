@@ -93,11 +93,13 @@ test('loading, failed and offline', async ({ app, capture }) => {
 test('a saved list and a profile that are loading or failed', async ({ app, capture }) => {
   await app.stallRequests(/^\/saved-profiles$|\/view$/);
   await openDiscover(app);
+  await app.fillField('Search by name', 'Jordan');
   await app.press(/^Jordan Ellis/);
   await capture('profile-loading');
   await app.press('Back');
 
   await app.failRequests(/\/view$/);
+  await app.fillField('Search by name', 'Imani');
   await app.press(/^Imani Brooks/);
   await expect(app.getText('That didn’t load')).toBeVisible();
   await capture('profile-error');

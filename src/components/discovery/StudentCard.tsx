@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { resolveApiUrl } from '@/api/client';
 import type { CardStat, ProfileCard } from '@/api/generated';
@@ -18,7 +18,10 @@ import { formatDuration, formatGpa } from '@/utils/numbers';
 import { joinDetails } from '@/utils/text';
 
 const MAX_STAT_COUNT = 3;
-const MAX_SHORT_VALUE_LENGTH = 4;
+const MIN_STAT_WIDTH = 44;
+const STAT_CHARACTER_WIDTH = 10;
+/** A longer value is truncated, since it may not fit the card even on a line of its own. */
+const MAX_STAT_CHARACTER_COUNT = 10;
 const NARROW_SCREEN_WIDTH = 360;
 
 function listCardStats({ gradYear, gpa, gpaScale, featuredStats }: ProfileCard): CardStat[] {
@@ -113,12 +116,17 @@ function CardMark({ label, icon, color }: { label: string; icon: IconName; color
 
 /** The last stat takes the remaining width, or a line of its own if its value would be cut. */
 function CardStats({ stats }: { stats: CardStat[] }) {
+  const { fontScale } = useWindowDimensions();
   return (
     <View className="flex-row flex-wrap gap-x-card gap-y-1">
       {stats.map(({ label, value }, index) => {
-        const lastClassName = `flex-1 ${value.length > MAX_SHORT_VALUE_LENGTH ? 'min-w-[72px]' : 'min-w-[44px]'}`;
+        const characterCount = Math.min(value.length, MAX_STAT_CHARACTER_COUNT);
+        const minWidth =
+          Math.max(MIN_STAT_WIDTH, characterCount * STAT_CHARACTER_WIDTH) * fontScale;
+        const style: ViewStyle =
+          index === stats.length - 1 ? { flex: 1, minWidth } : { maxWidth: '45%' };
         return (
-          <View key={index} className={index === stats.length - 1 ? lastClassName : 'max-w-[45%]'}>
+          <View key={index} style={style}>
             <Text variant="subheading" numberOfLines={1}>
               {value}
             </Text>

@@ -19,6 +19,7 @@ import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { formatTimestamp } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 
+import { ReportReason } from './ReportReason';
 import { REPORT_TARGETS, RESOLUTION_TAGS } from './reportText';
 
 const EMPTY_STATES = {
@@ -44,7 +45,7 @@ const ReportCard = memo(function ReportCard({ report }: { report: ReportSummary 
         </View>
         <Icon name="chevron-forward" size={18} color="iconMuted" />
       </View>
-      <Text numberOfLines={3}>{report.reason}</Text>
+      <ReportReason reason={report.reason} maxLineCount={2} />
       {report.resolution && (
         <View className="flex-row">
           <StatusTag {...RESOLUTION_TAGS[report.resolution]} />

@@ -7,6 +7,7 @@ import { formatDateTime } from '@/utils/dates';
 import { roleLabels } from '@/utils/roles';
 import { joinDetails } from '@/utils/text';
 
+import { ReportReason } from './ReportReason';
 import { REPORT_TARGETS, RESOLUTION_TAGS } from './reportText';
 
 const OPEN_TAG = { label: 'Open', tone: 'info' } as const;
@@ -40,7 +41,7 @@ export function ReportOverview({ report }: { report: ReportDetail }) {
           <StatusTag {...(report.resolution ? RESOLUTION_TAGS[report.resolution] : OPEN_TAG)} />
         }
       >
-        <Text selectable>{report.reason}</Text>
+        <ReportReason reason={report.reason} />
       </Card>
       <EvidenceCard evidence={report.evidence} />
     </>

@@ -68,7 +68,7 @@ export function SegmentedControl<Value extends string | number>({
               >
                 {option.label}
               </Text>
-              <View className="absolute -right-4 -top-3">
+              <View className="absolute -right-4 -top-4">
                 <CountBadge count={option.badgeCount ?? 0} />
               </View>
             </View>
