@@ -37,9 +37,7 @@ export function RecommendationsCard({ profileId, outreach }: RecommendationsCard
       <ListCard
         title="Recommendations"
         subtitle={
-          recommendations.length === 0
-            ? 'Who was asked for a letter, and who needs a thank-you.'
-            : undefined
+          recommendations.length === 0 ? 'Who was asked, and who has been thanked.' : undefined
         }
         accessory={
           canChange && (

@@ -43,11 +43,11 @@ function MissingItemChips({ profile }: { profile: ProfileDetail }) {
   if (missingItems.length === 0) return null;
 
   return (
-    <View className="-mx-5 -mb-1">
+    <View className="-mx-4 -mb-1">
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName="grow justify-center gap-2 px-5"
+        contentContainerClassName="grow justify-center gap-2 px-4"
       >
         {missingItems.map(({ item, label, section }) => (
           <Chip
@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     right: 0,
-    width: 20,
+    width: 16,
     height: '100%',
     pointerEvents: 'none',
   },
