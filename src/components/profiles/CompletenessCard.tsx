@@ -8,7 +8,7 @@ import { useSelectedStudent } from '@/contexts/SelectedStudentContext';
 import { useOpenSection } from '@/hooks/profiles/useOpenSection';
 import { useProfile } from '@/hooks/profiles/useProfile';
 import { describeCompleteness, listMissingItems } from '@/services/profiles/completeness';
-import { colors } from '@/theme';
+import { colors, spacing } from '@/theme';
 import { getFirstName } from '@/utils/text';
 
 export function CompletenessCard({ profileId }: { profileId: string }) {
@@ -43,11 +43,11 @@ function MissingItemChips({ profile }: { profile: ProfileDetail }) {
   if (missingItems.length === 0) return null;
 
   return (
-    <View className="-mx-4 -mb-1">
+    <View className="-mx-gutter -mb-1">
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName="grow justify-center gap-2 px-4"
+        contentContainerClassName="grow justify-center gap-2 px-gutter"
       >
         {missingItems.map(({ item, label, section }) => (
           <Chip
@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     right: 0,
-    width: 16,
+    width: spacing.gutter,
     height: '100%',
     pointerEvents: 'none',
   },
