@@ -27,9 +27,10 @@ from marquee.profiles import router as profiles
 from marquee.programs import router as programs
 from marquee.tracker import router as tracker
 
-# A public router's routes are open, or authenticate by themselves (uploads, streams, sockets).
+# A public router's routes are open, or authenticate by themselves (search, files, sockets).
 PUBLIC_ROUTERS = [
     health.public_router,
+    discovery.public_router,
     auth.public_router,
     catalog.public_router,
     accounts.public_router,

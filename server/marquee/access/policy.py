@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, false, literal_column
+from sqlalchemy import ColumnElement, exists, false
 
 from marquee.access.age import ADULT_AGE, CONSENT_AGE, get_latest_birth_date
 from marquee.access.caller import Caller
@@ -11,15 +11,14 @@ from marquee.core.clock import get_now
 from marquee.models.families import ParentLink
 from marquee.models.messaging import Block
 from marquee.models.outreach import ShareLink
-from marquee.models.profiles import StudentProfile, Visibility
+from marquee.models.profiles import ProfileStatus, StudentProfile, Visibility
 from marquee.models.programs import RosterEntry
 from marquee.models.users import Role, User, UserStatus
 
 Condition = ColumnElement[bool]
 
-# SQL literals, not bound parameters, so that a prepared statement can use the partial indexes.
-IS_ACTIVE: Condition = StudentProfile.status == literal_column("'active'")
-IS_LISTED: Condition = IS_ACTIVE & (StudentProfile.visibility == literal_column("'recruiters'"))
+IS_ACTIVE: Condition = StudentProfile.status == ProfileStatus.ACTIVE
+IS_LISTED: Condition = IS_ACTIVE & (StudentProfile.visibility == Visibility.RECRUITERS)
 
 
 def build_profile_row_condition(table: type[Any], *conditions: Condition) -> Condition:

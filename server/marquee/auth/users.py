@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import literal_column, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from marquee.auth.errors import RoleAlreadyChosenError
@@ -15,7 +15,7 @@ from marquee.models.users import Role, User, UserStatus
 
 def find_user(session: Session, email: str) -> User | None:
     return session.scalar(
-        select(User).where(User.email == email, User.status != literal_column("'deleted'"))
+        select(User).where(User.email == email, User.status != UserStatus.DELETED)
     )
 
 

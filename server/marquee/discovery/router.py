@@ -2,9 +2,11 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
+from sqlalchemy.orm import Session
 
-from marquee.access.roles import VerifiedRecruiter
-from marquee.core.database import DatabaseSession
+from marquee.access.caller import SessionId, load_caller
+from marquee.access.roles import VerifiedRecruiter, require_verified
+from marquee.core.database import DatabaseSession, run_in_transaction
 from marquee.core.pagination import Page
 from marquee.discovery import cards, saved_profiles, saved_searches, search
 from marquee.discovery.schemas import (
@@ -18,15 +20,24 @@ from marquee.discovery.schemas import (
     SearchQuery,
 )
 from marquee.models.discovery import ProspectStatus
+from marquee.models.users import Role
 
 router = APIRouter(tags=["discovery"])
+public_router = APIRouter(tags=["discovery"])
 
 
-@router.get("/discover")
-def search_profiles(
-    query: Annotated[SearchQuery, Query()], caller: VerifiedRecruiter, session: DatabaseSession
+@public_router.get("/discover")
+async def search_profiles(
+    query: Annotated[SearchQuery, Query()], session_id: SessionId
 ) -> Page[ProfileCard]:
-    return search.search_profiles(session, caller, query)
+    # The busiest route. Authenticating, searching and committing as one step hands work to the
+    # thread pool once, where the usual dependencies would do so three times.
+    def search_as_caller(session: Session) -> Page[ProfileCard]:
+        caller = load_caller(session, session_id)
+        require_verified(caller, Role.RECRUITER)
+        return search.search_profiles(session, caller, query)
+
+    return await run_in_transaction(search_as_caller)
 
 
 @router.get("/discover/count")

@@ -10,7 +10,6 @@ from sqlalchemy import (
     exists,
     func,
     literal,
-    literal_column,
     select,
     type_coerce,
 )
@@ -28,8 +27,7 @@ from marquee.models.users import Role, User, UserStatus
 
 REQUEST_LIFETIME = timedelta(days=LIMITS.request_expiry_days)
 
-# A SQL literal, so that a prepared statement can use the partial indexes.
-IS_STORED_AS_PENDING = ContactRequest.status == literal_column("'pending'")
+IS_STORED_AS_PENDING = ContactRequest.status == RequestStatus.PENDING
 IS_ACCEPTED = ContactRequest.status == RequestStatus.ACCEPTED
 IS_OPEN = IS_ACCEPTED & ContactRequest.closed_at.is_(None)
 

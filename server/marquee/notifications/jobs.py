@@ -4,7 +4,7 @@ from datetime import timedelta
 
 import structlog
 from celery.schedules import crontab
-from sqlalchemy import delete, literal_column, select
+from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from marquee.core import mail
@@ -34,7 +34,7 @@ def deliver_next_email(session: Session) -> int:
     email = session.scalar(
         select(OutboxEmail)
         .where(
-            OutboxEmail.status == literal_column("'pending'"),
+            OutboxEmail.status == EmailStatus.PENDING,
             OutboxEmail.next_attempt_at <= get_now(),
         )
         .order_by(OutboxEmail.is_bulk, OutboxEmail.next_attempt_at)

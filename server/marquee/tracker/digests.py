@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, literal_column, select
+from sqlalchemy import ColumnElement, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -26,7 +26,7 @@ DIGEST_INTERVAL = timedelta(weeks=1)
 EMAIL_FALLBACK_DELAY = timedelta(hours=24)
 DIGEST_BATCH_SIZE = 500
 
-IS_PENDING = Digest.status == literal_column("'pending'")
+IS_PENDING = Digest.status == DigestStatus.PENDING
 
 
 def register_device(session: Session, caller: Caller, token: str) -> None:

@@ -9,14 +9,14 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo, available_timezones
 
-from sqlalchemy import ColumnElement, Select, case, literal_column, select, union_all
+from sqlalchemy import ColumnElement, Select, case, select, union_all
 from sqlalchemy.orm import Session
 
 from marquee.access import policy
 from marquee.core.clock import get_now
 from marquee.models.families import ParentLink
 from marquee.models.profiles import StudentProfile
-from marquee.models.tracker import Task
+from marquee.models.tracker import Task, TaskStatus
 from marquee.models.users import User, UserStatus
 from marquee.tracker.queries import STAGE_INDEX
 
@@ -71,8 +71,7 @@ def select_open_tasks(last_due_date: ColumnElement[Any]) -> Select[*tuple[Any, .
             User.status == UserStatus.ACTIVE,
             policy.IS_ACTIVE,
             policy.build_supervised_condition(),
-            # A literal, so that a prepared statement can use the partial index of open tasks.
-            Task.status == literal_column("'todo'"),
+            Task.status == TaskStatus.TODO,
             ~Task.archived,
             Task.due_date <= last_due_date,
         )
