@@ -65,3 +65,17 @@ test('rejected verification', async ({ app, capture }) => {
   await app.press('Update and resend');
   await capture('verification-resubmit');
 });
+
+test('account loading', async ({ app, capture }) => {
+  await app.stallRequests(/^\/me$/);
+  await app.load(getDemoAccount('student'));
+  await expect(app.page.getByLabel('Loading your account')).toBeVisible();
+  await capture('account-loading');
+});
+
+test('account error', async ({ app, capture }) => {
+  await app.failRequests(/^\/me$/);
+  await app.load(getDemoAccount('student'));
+  await expect(app.getText('Sign out')).toBeVisible();
+  await capture('account-error');
+});
